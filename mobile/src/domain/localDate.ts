@@ -1,0 +1,25 @@
+import { addDays, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+
+/** A calendar day in the device's time zone, as `YYYY-MM-DD`. Sorts chronologically as text. */
+export type LocalDate = string;
+
+/** Travelling west can put a stored date up to two calendar days ahead of today. */
+const MAX_DAYS_AHEAD = 2;
+
+export function toLocalDate(instant: Date | number): LocalDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+/** Returns 0 for a `date` after `today`. */
+export function countDaysSince(date: LocalDate, today: LocalDate): number {
+  return Math.max(0, differenceInCalendarDays(parseISO(today), parseISO(date)));
+}
+
+/** A stored date after the returned one came from a wrong clock and is ignored until its day. */
+export function getLatestValidDate(today: LocalDate): LocalDate {
+  return addLocalDays(today, MAX_DAYS_AHEAD);
+}
