@@ -14,6 +14,10 @@ export type MessageKey = MessagePath<typeof en>;
 
 const i18n = new I18n({ en: { ...en } });
 
+// The default substitutes in several passes, which would expand a placeholder inside a room name.
+i18n.interpolate = (_i18n, message, options) =>
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(options[name]));
+
 /** `options.count` selects the plural form; every option fills its `%{name}` placeholder. */
 export function translate(key: MessageKey, options?: TranslateOptions): string {
   return i18n.t(key, options);
