@@ -1,0 +1,93 @@
+from typing import Any
+
+from django.db import models
+
+
+class ErrorCode(models.TextChoices):
+    """Every `code` that the API returns. The label is the default `message`."""
+
+    VALIDATION_ERROR = "validation_error", "The request has invalid fields."
+    BAD_REQUEST = "bad_request", "The request is malformed."
+    INVALID_CODE = "invalid_code", "The code is wrong or expired."
+    NOT_AUTHENTICATED = "not_authenticated", "The token is missing, invalid, expired or revoked."
+    ACCOUNT_DELETED = "account_deleted", "The account of this token was deleted."
+    QUOTA_EXCEEDED = "quota_exceeded", "The free plan quota of this month is used."
+    PERMISSION_DENIED = "permission_denied", "The account lacks permission for this request."
+    NOT_FOUND = "not_found", "The resource does not exist."
+    METHOD_NOT_ALLOWED = "method_not_allowed", "The path does not support this method."
+    NOT_ACCEPTABLE = "not_acceptable", "No media type in the Accept header is available."
+    GENERATION_IN_PROGRESS = (
+        "generation_in_progress",
+        "A request with this Idempotency-Key is still running.",
+    )
+    PAYLOAD_TOO_LARGE = "payload_too_large", "The request body exceeds the size limit."
+    UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type", "The Content-Type is not supported."
+    PLAN_GENERATION_FAILED = "plan_generation_failed", "The model output was invalid or unsafe."
+    RATE_LIMITED = "rate_limited", "The rate limit is exceeded."
+    FAIR_USE_LIMIT = "fair_use_limit", "The fair-use limit of this month is reached."
+    SERVER_ERROR = "server_error", "An unexpected server error occurred."
+    MODEL_UNAVAILABLE = "model_unavailable", "The model failed to respond before the deadline."
+    MAIL_UNAVAILABLE = "mail_unavailable", "The mail server is unavailable."
+    SERVICE_UNAVAILABLE = "service_unavailable", "The database is unavailable."
+
+
+STATUS_BY_ERROR_CODE = {
+    ErrorCode.VALIDATION_ERROR: 400,
+    ErrorCode.BAD_REQUEST: 400,
+    ErrorCode.INVALID_CODE: 400,
+    ErrorCode.NOT_AUTHENTICATED: 401,
+    ErrorCode.ACCOUNT_DELETED: 401,
+    ErrorCode.QUOTA_EXCEEDED: 402,
+    ErrorCode.PERMISSION_DENIED: 403,
+    ErrorCode.NOT_FOUND: 404,
+    ErrorCode.METHOD_NOT_ALLOWED: 405,
+    ErrorCode.NOT_ACCEPTABLE: 406,
+    ErrorCode.GENERATION_IN_PROGRESS: 409,
+    ErrorCode.PAYLOAD_TOO_LARGE: 413,
+    ErrorCode.UNSUPPORTED_MEDIA_TYPE: 415,
+    ErrorCode.PLAN_GENERATION_FAILED: 422,
+    ErrorCode.RATE_LIMITED: 429,
+    ErrorCode.FAIR_USE_LIMIT: 429,
+    ErrorCode.SERVER_ERROR: 500,
+    ErrorCode.MODEL_UNAVAILABLE: 503,
+    ErrorCode.MAIL_UNAVAILABLE: 503,
+    ErrorCode.SERVICE_UNAVAILABLE: 503,
+}
+
+
+class ApiError(Exception):
+    """Ends a request with the status of `code` and the body `{code, message, fields?}`."""
+
+    def __init__(
+        self,
+        code: ErrorCode,
+        message: str | None = None,
+        *,
+        fields: dict[str, list[str]] | None = None,
+        retry_after_seconds: int | None = None,
+    ) -> None:
+        self.code = code
+        self.message = message or str(code.label)
+        self.fields = fields
+        self.retry_after_seconds = retry_after_seconds
+        super().__init__(self.message)
+
+    @property
+    def status(self) -> int:
+        return STATUS_BY_ERROR_CODE[self.code]
+
+    @property
+    def body(self) -> dict[str, Any]:
+        body: dict[str, Any] = {"code": self.code.value, "message": self.message}
+        if self.fields:
+            body["fields"] = self.fields
+        return body
+
+    @property
+    def headers(self) -> dict[str, str]:
+        headers = {}
+        if self.status == 401:
+            headers["WWW-Authenticate"] = "Bearer"
+        if self.retry_after_seconds is not None:
+            headers["Retry-After"] = str(self.retry_after_seconds)
+        return headers

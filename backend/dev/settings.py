@@ -1,0 +1,42 @@
+"""Development settings: the production settings with stand-ins for Redis, SMTP and the model."""
+
+import os
+
+# config.settings refuses to load without these.
+ENVIRONMENT_DEFAULTS = {
+    "SECRET_KEY": "insecure-development-key-that-must-never-sign-production-tokens",
+    "ALLOWED_HOSTS": "*",
+    "SECURE_SSL_REDIRECT": "false",
+    "DATABASE_URL": "postgres:///tidytuft",
+    "REDIS_URL": "memory://",
+    "EMAIL_HOST": "",
+    "DEFAULT_FROM_EMAIL": "Tidytuft <hello@tidytuft.test>",
+    "MODEL_BASE_URL": "",
+    "MODEL_NAME": "",
+}
+for name, value in ENVIRONMENT_DEFAULTS.items():
+    os.environ.setdefault(name, value)
+
+from corsheaders.defaults import default_headers  # noqa: E402
+
+from config import settings as production  # noqa: E402
+from config.settings import *  # noqa: E402, F403
+
+ROOT_URLCONF = "dev.urls"
+
+# The browser preview is served from another origin.
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production.MIDDLEWARE]
+CORS_ALLOW_ALL_ORIGINS = True
+CORS_ALLOW_HEADERS = (*default_headers, "idempotency-key")
+CORS_EXPOSE_HEADERS = ("retry-after",)
+
+CELERY_TASK_ALWAYS_EAGER = True
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+
+EMAIL_CODE_AUTHENTICATOR = "dev.logins.DevEmailCodeAuthenticator"
+if not production.EMAIL_HOST:
+    EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+
+FAKE_MODEL_DELAY_SECONDS = production.env.float("FAKE_MODEL_DELAY_SECONDS", default=1.0)
+if not production.MODEL_BASE_URL:
+    PLAN_GENERATOR = "dev.fake_plan_generator.FakePlanGenerator"

@@ -1,0 +1,12 @@
+"""Limits of a plan and of its request. Lengths count code points after trimming."""
+
+MIN_CHORE_TEXT_LENGTH = 3
+MAX_CHORE_TEXT_LENGTH = 300
+MAX_ROOM_NAME_LENGTH = 40
+
+MAX_TITLE_LENGTH = 60
+MAX_STEP_COUNT = 15
+MAX_STEP_TEXT_LENGTH = 200
+MIN_STEP_MINUTES = 1
+MAX_STEP_MINUTES = 60
+MAX_FIRST_STEP_MINUTES = 2

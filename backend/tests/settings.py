@@ -1,0 +1,6 @@
+from dev.settings import *  # noqa: F403
+
+ROOT_URLCONF = "config.urls"
+EMAIL_CODE_AUTHENTICATOR = "accounts.email_codes.EmailCodeAuthenticator"
+PLAN_GENERATOR = "dev.fake_plan_generator.FakePlanGenerator"
+FAKE_MODEL_DELAY_SECONDS = 0
