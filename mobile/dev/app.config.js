@@ -1,3 +1,10 @@
 const { expo } = require('../app.json');
 
-module.exports = { ...expo, platforms: [...expo.platforms, 'web'] };
+// Native projects are generated from the parent directory, so this root omits their settings.
+const { android, icon, plugins, ...sharedConfig } = expo;
+
+module.exports = {
+  ...sharedConfig,
+  platforms: [...expo.platforms, 'web'],
+  android: { package: android.package },
+};
