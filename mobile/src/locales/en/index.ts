@@ -1,2 +1,3 @@
 export { common } from './common';
 export { dollhouse } from './dollhouse';
+export { tabs } from './tabs';
