@@ -1,0 +1,3 @@
+export { Companion } from './Companion';
+export { MoodFace } from './MoodFace';
+export type { CompanionPose } from './poseAnimations';

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+
+import { SPARKLE_SHAPE } from './generated/art';
+import { VectorArt } from './VectorArt';
+
+type SparkleProps = {
+  /** The centre, as a percentage of the parent. */
+  x: number;
+  y: number;
+  size: number;
+  animation: CSSAnimationProperties;
+};
+
+/** Invisible except while `animation` raises its opacity. */
+export function Sparkle({ x, y, size, animation }: SparkleProps): ReactElement {
+  return (
+    <Animated.View
+      style={[
+        styles.sparkle,
+        { left: `${x}%`, top: `${y}%`, width: size, height: size, margin: -size / 2 },
+        animation,
+      ]}
+    >
+      <VectorArt paths={[SPARKLE_SHAPE]} viewBox={SPARKLE_SHAPE.bounds} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sparkle: { position: 'absolute', opacity: 0 },
+});

@@ -1,0 +1,6 @@
+export { getDollhouseAspectRatio } from '../../domain/dollhouseLayout';
+export { BeforeAfterSlider } from './BeforeAfterSlider';
+export { Confetti } from './Confetti';
+export { Dollhouse, getHouseStateName } from './Dollhouse';
+export { getRoomImageSource, RoomImage } from './RoomImage';
+export { SparkleBurst } from './SparkleBurst';
