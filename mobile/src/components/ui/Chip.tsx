@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radii, sizes, spacing, useTheme } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { type PressHandler, Touchable } from './Touchable';
+
+type ChipProps = {
+  label: string;
+  onPress: PressHandler;
+  icon?: IconName;
+  /** When defined, the chip has the radio role; otherwise it is a button. */
+  isSelected?: boolean;
+};
+
+export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const tone = isSelected ? 'onAccent' : 'primary';
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.surface }]}
+    >
+      {icon && <Icon name={icon} size={sizes.iconSmall} tone={tone} />}
+      <Text variant="buttonSmall" tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+  },
+  label: { flexShrink: 1 },
+});

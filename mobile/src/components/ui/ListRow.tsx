@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, useTheme } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { type PressHandler, Touchable } from './Touchable';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** A sibling of the row's button, so screen readers reach a control placed here. */
+  trailing?: ReactNode;
+  onPress?: PressHandler;
+  /** `accent` for an action row, `error` for a destructive one. */
+  tone?: 'primary' | 'accent' | 'error';
+  isStrong?: boolean;
+  hasChevron?: boolean;
+  hasSeparator?: boolean;
+  /** Defaults to title, subtitle and value, joined with commas. */
+  accessibilityLabel?: string;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  tone = 'primary',
+  isStrong = false,
+  hasChevron = false,
+  hasSeparator = false,
+  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={tone === 'primary' ? 'secondary' : tone} />}
+      {leading}
+      <View style={styles.labels}>
+        <Text variant={isStrong ? 'rowStrong' : 'row'} tone={tone}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      {value ? (
+        <Text tone="secondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {hasChevron && <Icon name="chevron-forward" size={sizes.iconSmall} tone="secondary" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, hasSeparator && styles.separator, { borderColor: colors.separator }]}>
+      {onPress ? (
+        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={accessibilityLabel} style={styles.content}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  separator: { borderBottomWidth: 1 },
+  content: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  labels: { flex: 1 },
+  value: { maxWidth: '50%' },
+});

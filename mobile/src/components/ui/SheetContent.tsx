@@ -1,0 +1,53 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useTheme } from '../../theme';
+import { useBottomInset } from './insets';
+import { IsInSheetContext } from './sheetContext';
+import { Text } from './Text';
+
+export type SheetContentProps = {
+  title: string;
+  children?: ReactNode;
+  /** Pinned below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+};
+
+export function SheetContent({ title, children, footer }: SheetContentProps): ReactElement {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // Dynamic sizing measures only the scroll content, so the footer overlaps padding of its own height.
+  return (
+    <IsInSheetContext value>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? footerHeight : bottomInset },
+        ]}
+      >
+        <Text variant="title">{title}</Text>
+        {children}
+      </BottomSheetScrollView>
+      {footer && (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            { marginTop: -footerHeight, paddingBottom: bottomInset, backgroundColor: colors.sheet },
+          ]}
+        >
+          {footer}
+        </View>
+      )}
+    </IsInSheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.screenInset, paddingTop: spacing.xxs },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.screenInset, paddingTop: spacing.md },
+});

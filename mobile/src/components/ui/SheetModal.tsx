@@ -1,0 +1,142 @@
+import {
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+} from '@gorhom/bottom-sheet';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { motion, radii, sizes, spacing, useTheme } from '../../theme';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+
+export type SheetModalProps = SheetContentProps & {
+  isOpen: boolean;
+  onClose: () => void;
+  canSwipeToClose?: boolean;
+};
+
+/**
+ * Mounts a new BottomSheetModal for each opening. That resets the state of `children`, and avoids
+ * reusing a modal that was dismissed twice, which never presents again.
+ */
+export function SheetModal(props: SheetModalProps): ReactElement | null {
+  const [openCount, setOpenCount] = useState(0);
+  const [wasOpen, setWasOpen] = useState(false);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    if (props.isOpen) setOpenCount(openCount + 1);
+  }
+
+  return openCount > 0 ? <PresentedModal key={openCount} {...props} /> : null;
+}
+
+function PresentedModal({
+  isOpen,
+  onClose,
+  canSwipeToClose = true,
+  ...contentProps
+}: SheetModalProps): ReactElement {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const onCloseRef = useRef<(() => void) | null>(null);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+
+  // Null once closed or unmounted, so a late onDismiss cannot close the next opening.
+  useLayoutEffect(() => {
+    onCloseRef.current = isOpen ? onClose : null;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [isOpen, onClose]);
+
+  // Runs before the portal's effect, so the closing sheet keeps its last open content.
+  useLayoutEffect(() => {
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+      Keyboard.dismiss();
+    };
+  }, [isOpen, requestClose]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default groups the whole sheet into one accessibility element.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top + spacing.sm}
+      animationConfigs={motion.spring}
+      enablePanDownToClose={canSwipeToClose}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      onDismiss={requestClose}
+      containerComponent={ModalContainer}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: Math.max(width - sizes.maxContentWidth, 0) / 2 }}
+      backgroundStyle={{ backgroundColor: colors.sheet }}
+    >
+      <SheetContent {...contentProps} />
+    </BottomSheetModal>
+  );
+}
+
+function ModalContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View role="dialog" aria-modal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
+// The library's background and handle are focusable, with labels that cannot be translated.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={[styles.handle, { backgroundColor: useTheme().colors.accentContainer }]} />;
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  handle: {
+    width: 38,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+    borderRadius: radii.full,
+  },
+});

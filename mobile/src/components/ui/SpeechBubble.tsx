@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useTheme } from '../../theme';
+import { Text } from './Text';
+
+type SpeechBubbleProps = {
+  text: string;
+  /** The speaker's illustration, on the side of the bubble's square corner. */
+  leading?: ReactNode;
+};
+
+export function SpeechBubble({ text, leading }: SpeechBubbleProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={[styles.bubble, { backgroundColor: colors.surface }]}>
+        <Text>{text}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bubble: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderBottomLeftRadius: spacing.xxs,
+  },
+});

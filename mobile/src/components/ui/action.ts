@@ -1,0 +1,3 @@
+import type { PressHandler } from './Touchable';
+
+export type Action = { label: string; onPress: PressHandler };
