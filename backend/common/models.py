@@ -9,3 +9,13 @@ class RateLimitCounter(models.Model):
 
     def __str__(self) -> str:
         return self.key
+
+
+class PendingFileDeletion(models.Model):
+    """A storage path to delete. The row outlives a broker or storage outage."""
+
+    path = models.CharField(max_length=255)
+    is_directory = models.BooleanField(default=False)
+
+    def __str__(self) -> str:
+        return self.path
