@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { motion } from '../../theme';
 import { getBoundsStyle } from '../dollhouse/artStyles';
 import { POSE_LAYERS } from './generated/art';
 import { POSE_ANIMATIONS } from './poseAnimations';
@@ -11,7 +12,6 @@ import type { CompanionLayer, CompanionPose, PoseAnimations } from './poseAnimat
 type CompanionProps = { pose: CompanionPose; size: number };
 
 const VIEW_BOX_SIZE = 160;
-const FADE_IN_MS = 150;
 
 function getPivotStyle(
   [x, y]: readonly [number, number],
@@ -34,7 +34,7 @@ export function Companion({ pose, size }: CompanionProps): ReactElement {
       >
         <Image
           source={layer.source}
-          transition={FADE_IN_MS}
+          transition={motion.durationMs.fast}
           contentFit="fill"
           accessibilityLabel=""
           style={getBoundsStyle(layer.bounds, scale)}

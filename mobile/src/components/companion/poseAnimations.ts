@@ -98,8 +98,8 @@ export const POSE_ANIMATIONS: Record<CompanionPose, PoseAnimations> = {
   celebrating: {
     ...createBroomRotation(JUMP_MS, [-6, 7]),
     figure: createLoop(JUMP_MS, [
-      { transform: [{ translateY: '3.5%' }, { scaleX: 1.04 }, { scaleY: 0.95 }] },
-      { transform: [{ translateY: '-3%' }, { scaleX: 0.99 }, { scaleY: 1.01 }] },
+      { transform: [{ translateY: '4%' }, { scaleX: 1.04 }, { scaleY: 0.95 }] },
+      { transform: [{ translateY: '-1.5%' }, { scaleX: 0.99 }, { scaleY: 1.01 }] },
     ]),
     shadow: createLoop(JUMP_MS, [
       { opacity: 1, transform: [{ scale: 1.15 }] },

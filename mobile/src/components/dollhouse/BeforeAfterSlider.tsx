@@ -1,11 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Image, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { translate } from '../../locales';
+import { radii, sizes, spacing, useTheme } from '../../theme';
+import { Text } from '../ui/Text';
 import { artStyles, ROOM_ASPECT_RATIO } from './artStyles';
 import { DecorativeOverlay } from './DecorativeOverlay';
 import { useDividerPosition } from './useDividerPosition';
@@ -13,14 +15,14 @@ import { useDividerPosition } from './useDividerPosition';
 type BeforeAfterSliderProps = { before: ImageSource | number; after: ImageSource | number };
 
 const STEP_PERCENT = 25;
-const HANDLE_SIZE = 44;
 const DIVIDER_WIDTH = 3;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-// Drawn over photos, so independent of the colour scheme.
-const OVERLAY_COLORS = { light: '#FFFFFF', dark: '#10151F', scrim: 'rgba(16, 21, 31, 0.72)' };
 
 export function BeforeAfterSlider({ before, after }: BeforeAfterSliderProps): ReactElement {
+  const { colors } = useTheme();
   const { position, settledPosition, gesture, moveDivider, handleLayout } = useDividerPosition();
+  const labelColors = { backgroundColor: colors.photoLabel, color: colors.onPhotoLabel };
+  const dividerColors = { backgroundColor: colors.onPhotoLabel };
 
   // The clip and its content move in opposite directions, which crops without a layout pass.
   const clipStyle = useAnimatedStyle(() => ({
@@ -53,21 +55,21 @@ export function BeforeAfterSlider({ before, after }: BeforeAfterSliderProps): Re
       >
         <DecorativeOverlay>
           <Image source={after} accessibilityLabel="" style={artStyles.fill} />
-          <Text maxFontSizeMultiplier={1.5} style={[styles.label, styles.afterLabel]}>
+          <Text variant="buttonSmall" style={[styles.label, labelColors, styles.afterLabel]}>
             {translate('dollhouse.after')}
           </Text>
           <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
             <Animated.View style={[artStyles.fill, contentStyle]}>
               <Image source={before} accessibilityLabel="" style={artStyles.fill} />
-              <Text maxFontSizeMultiplier={1.5} style={[styles.label, styles.beforeLabel]}>
+              <Text variant="buttonSmall" style={[styles.label, labelColors, styles.beforeLabel]}>
                 {translate('dollhouse.before')}
               </Text>
             </Animated.View>
           </Animated.View>
           <Animated.View style={[StyleSheet.absoluteFill, styles.divider, dividerStyle]}>
-            <View style={styles.dividerLine} />
-            <View style={styles.handle}>
-              <Ionicons name="code-outline" size={22} color={OVERLAY_COLORS.dark} />
+            <View style={[styles.dividerLine, dividerColors]} />
+            <View style={[styles.handle, dividerColors]}>
+              <Ionicons name="code-outline" size={sizes.icon} color={colors.photoLabel} />
             </View>
           </Animated.View>
         </DecorativeOverlay>
@@ -80,39 +82,32 @@ const styles = StyleSheet.create({
   container: {
     width: '100%',
     aspectRatio: ROOM_ASPECT_RATIO,
-    borderRadius: 20,
+    borderRadius: radii.card,
     overflow: 'hidden',
   },
   clip: { overflow: 'hidden' },
   label: {
     position: 'absolute',
-    bottom: 12,
-    paddingHorizontal: 12,
-    paddingVertical: 4,
-    borderRadius: 14,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.full,
     overflow: 'hidden',
-    backgroundColor: OVERLAY_COLORS.scrim,
-    color: OVERLAY_COLORS.light,
-    fontSize: 14,
-    fontWeight: '600',
   },
-  beforeLabel: { left: 12 },
-  afterLabel: { right: 12 },
+  beforeLabel: { left: spacing.sm },
+  afterLabel: { right: spacing.sm },
   divider: { alignItems: 'center', justifyContent: 'center' },
   dividerLine: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     width: DIVIDER_WIDTH,
-    backgroundColor: OVERLAY_COLORS.light,
   },
   handle: {
-    width: HANDLE_SIZE,
-    height: HANDLE_SIZE,
-    borderRadius: HANDLE_SIZE / 2,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.full,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: OVERLAY_COLORS.light,
-    boxShadow: '0 2px 8px rgba(16, 21, 31, 0.3)',
   },
 });

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { getDollhouseLayout, HOUSE_WIDTH, type DollhouseRoom } from '../../domain/dollhouseLayout';
 import type { HouseState } from '../../domain/houseState';
 import { translate } from '../../locales';
+import { motion } from '../../theme';
 import { AmbientSparkles } from './AmbientSparkles';
-import { CROSS_FADE_MS, getBoundsStyle } from './artStyles';
+import { getBoundsStyle } from './artStyles';
 import { DecorativeOverlay } from './DecorativeOverlay';
 import { DollhouseCellView } from './DollhouseCellView';
 import { FRAME_PATHS, HOUSE_IMAGES } from './generated/art';
@@ -60,7 +61,7 @@ export function Dollhouse({
         <Smoke scale={scale} />
         <Image
           source={isCompanionInAttic ? HOUSE_IMAGES.roofWithCompanion : HOUSE_IMAGES.roof}
-          transition={CROSS_FADE_MS}
+          transition={motion.durationMs.slow}
           contentFit="fill"
           accessibilityLabel=""
           style={getBoundsStyle(layout.roof, scale)}
@@ -72,7 +73,7 @@ export function Dollhouse({
         ))}
         <Image
           source={HOUSE_IMAGES.ground}
-          transition={CROSS_FADE_MS}
+          transition={motion.durationMs.slow}
           contentFit="fill"
           accessibilityLabel=""
           style={getBoundsStyle(layout.ground, scale)}

@@ -4,7 +4,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { DollhouseCell } from '../../domain/dollhouseLayout';
 import type { HouseState } from '../../domain/houseState';
-import { artStyles, CROSS_FADE_MS, getBoundsStyle } from './artStyles';
+import { motion } from '../../theme';
+import { artStyles, getBoundsStyle } from './artStyles';
 import { DecorativeOverlay } from './DecorativeOverlay';
 import { CELL_IMAGES } from './generated/art';
 
@@ -26,7 +27,7 @@ export function DollhouseCellView({
       <DecorativeOverlay>
         <Image
           source={CELL_IMAGES[type][state]}
-          transition={CROSS_FADE_MS}
+          transition={motion.durationMs.slow}
           contentFit="fill"
           accessibilityLabel=""
           style={[artStyles.fill, isMirrored && artStyles.mirrored]}

@@ -4,7 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { HouseState } from '../../domain/houseState';
 import type { RoomType } from '../../domain/roomType';
-import { artStyles, CROSS_FADE_MS, ROOM_ASPECT_RATIO } from './artStyles';
+import { motion } from '../../theme';
+import { artStyles, ROOM_ASPECT_RATIO } from './artStyles';
 import { CELL_IMAGES } from './generated/art';
 
 type RoomImageProps = {
@@ -25,7 +26,7 @@ export function RoomImage({ icon, state, style, isMirrored }: RoomImageProps): R
       <Image
         source={getRoomImageSource(icon, state)}
         recyclingKey={icon}
-        transition={CROSS_FADE_MS / 2}
+        transition={motion.durationMs.regular}
         accessibilityLabel=""
         style={[StyleSheet.absoluteFill, isMirrored && artStyles.mirrored]}
       />

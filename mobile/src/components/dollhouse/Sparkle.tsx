@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { SPARKLE_SHAPE } from './generated/art';
@@ -13,6 +13,9 @@ type SparkleProps = {
   animation: CSSAnimationProperties;
 };
 
+// The white core keeps a gold sparkle visible over yellow walls.
+const CORE_PATHS = [{ ...SPARKLE_SHAPE, fill: 'white' }];
+
 /** Invisible except while `animation` raises its opacity. */
 export function Sparkle({ x, y, size, animation }: SparkleProps): ReactElement {
   return (
@@ -24,10 +27,14 @@ export function Sparkle({ x, y, size, animation }: SparkleProps): ReactElement {
       ]}
     >
       <VectorArt paths={[SPARKLE_SHAPE]} viewBox={SPARKLE_SHAPE.bounds} />
+      <View style={styles.core}>
+        <VectorArt paths={CORE_PATHS} viewBox={SPARKLE_SHAPE.bounds} />
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   sparkle: { position: 'absolute', opacity: 0 },
+  core: { position: 'absolute', top: '19%', left: '19%', width: '62%', height: '62%' },
 });

@@ -5,7 +5,7 @@ import { SparkleBurst } from './SparkleBurst';
 it('does not play on mount', async () => {
   await render(<SparkleBurst trigger={2} />);
 
-  expect(screen.root).toBeNull();
+  expect(screen.container.children).toHaveLength(0);
 });
 
 it('plays when trigger increases', async () => {
@@ -13,7 +13,7 @@ it('plays when trigger increases', async () => {
 
   await screen.rerender(<SparkleBurst trigger={3} />);
 
-  expect(screen.root).not.toBeNull();
+  expect(screen.container.children).toHaveLength(1);
 });
 
 it('does not play when trigger decreases', async () => {
@@ -21,5 +21,5 @@ it('does not play when trigger decreases', async () => {
 
   await screen.rerender(<SparkleBurst trigger={1} />);
 
-  expect(screen.root).toBeNull();
+  expect(screen.container.children).toHaveLength(0);
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { DecorativeOverlay } from './DecorativeOverlay';
@@ -15,7 +16,7 @@ const SPARKLES = Array.from({ length: SPARKLE_COUNT }, (_, index) => {
   const radius = Math.sqrt((index + 1) / SPARKLE_COUNT);
   const offsetX = radius * Math.cos(index * GOLDEN_ANGLE);
   const offsetY = radius * Math.sin(index * GOLDEN_ANGLE);
-  const getTransform = (distance: number, scale: number) => [
+  const getTransform = (distance: number, scale: number): ViewStyle['transform'] => [
     { translateX: offsetX * distance },
     { translateY: offsetY * distance },
     { scale },
@@ -30,7 +31,7 @@ const SPARKLES = Array.from({ length: SPARKLE_COUNT }, (_, index) => {
     animationDelay: index * 28,
     animationTimingFunction: 'ease-in-out',
   };
-  return { x: 50 + 44 * offsetX, y: 55 + 38 * offsetY, size: 20 + 8 * (index % 3), animation };
+  return { x: 50 + 44 * offsetX, y: 55 + 38 * offsetY, size: 24 + 9 * (index % 3), animation };
 });
 
 /** Fills its parent and plays once each time `trigger` increases, but not on mount. */

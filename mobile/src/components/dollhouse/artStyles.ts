@@ -10,7 +10,6 @@ type BoundsStyle = {
   height: number;
 };
 
-export const CROSS_FADE_MS = 500;
 export const ROOM_ASPECT_RATIO = 4 / 3;
 
 /** `scale` is in points per viewBox unit. */
