@@ -18,7 +18,7 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/test/bottomSheetMock.tsx' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 });
