@@ -17,7 +17,7 @@ export const lightColors = {
   scrim: '#10151F66',
   photoLabel: '#10151FB8',
   onPhotoLabel: '#FFFFFF',
-  gradientStart: '#E6EBFC',
+  gradientTint: '#E6EBFC',
   switchThumb: '#FFFFFF',
 };
 
@@ -42,6 +42,6 @@ export const darkColors: Colors = {
   scrim: '#000000A3',
   photoLabel: '#10151FB8',
   onPhotoLabel: '#FFFFFF',
-  gradientStart: '#1A2350',
+  gradientTint: '#1A2350',
   switchThumb: '#FFFFFF',
 };

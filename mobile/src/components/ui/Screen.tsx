@@ -52,8 +52,8 @@ export function Screen({
     <View style={[styles.fill, safeAreaPadding, { backgroundColor: colors.background }]}>
       {hasGradient && (
         <LinearGradient
-          colors={[colors.gradientStart, colors.background]}
-          locations={[0, 0.6]}
+          colors={[colors.background, colors.gradientTint, colors.background]}
+          locations={[0.05, 0.36, 0.7]}
           style={StyleSheet.absoluteFill}
         />
       )}

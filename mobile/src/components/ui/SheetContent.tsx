@@ -19,18 +19,15 @@ export function SheetContent({ title, children, footer }: SheetContentProps): Re
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
 
-  // Dynamic sizing measures only the scroll content, so the footer overlaps padding of its own height.
+  // Dynamic sizing measures only the scroll content, so the footer overlaps a spacer of its own height.
   return (
     <IsInSheetContext value>
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: footer ? footerHeight : bottomInset },
-        ]}
-      >
-        <Text variant="title">{title}</Text>
-        {children}
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={styles.content}>
+          <Text variant="title">{title}</Text>
+          {children}
+        </View>
+        <View style={{ height: footer ? footerHeight : bottomInset }} />
       </BottomSheetScrollView>
       {footer && (
         <View

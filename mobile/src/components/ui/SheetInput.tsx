@@ -4,25 +4,26 @@ import type { TextInputProps } from 'react-native';
 import { SheetTextInputContext } from './sheetContext';
 
 /**
- * A sheet's portal delivers `value` one commit late, which would reset the native text and the
- * cursor on each keystroke. The input therefore renders a local copy that follows `value`.
+ * A sheet's portal delivers `value` late, which would reset the cursor and drop fast keystrokes.
+ * The input therefore shows its latest edit until `value` equals it or is set to something else.
  */
 export function SheetInput({ value, onChangeText, ...props }: TextInputProps): ReactElement {
-  const [localValue, setLocalValue] = useState(value);
+  const [pendingEdits, setPendingEdits] = useState<string[]>([]);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
+    const editIndex = pendingEdits.indexOf(value ?? '');
     setPreviousValue(value);
-    setLocalValue(value);
+    setPendingEdits(editIndex === -1 ? [] : pendingEdits.slice(editIndex + 1));
   }
 
   function handleChangeText(text: string): void {
-    setLocalValue(text);
+    setPendingEdits((edits) => [...edits, text]);
     onChangeText?.(text);
   }
 
   return createElement(use(SheetTextInputContext), {
     ...props,
-    value: localValue,
+    value: pendingEdits.at(-1) ?? value,
     onChangeText: handleChangeText,
   });
 }

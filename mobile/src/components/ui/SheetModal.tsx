@@ -12,7 +12,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, radii, sizes, spacing, useTheme } from '../../theme';
@@ -70,14 +77,16 @@ function PresentedModal({
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
     });
-    return () => {
-      subscription.remove();
-      Keyboard.dismiss();
-    };
+    return () => subscription.remove();
   }, [isOpen, requestClose]);
 
   const renderBackdrop = useCallback(

@@ -1,0 +1,37 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderUi } from '../../../test/renderUi';
+import { Button, useToast } from '.';
+
+function ToastButtons({ onUndo = () => {} }) {
+  const showToast = useToast();
+  const action = { label: 'Undo', onPress: onUndo };
+  return (
+    <>
+      <Button label="Save" onPress={() => showToast('Saved')} />
+      <Button label="Delete" onPress={() => showToast('Deleted', { action })} />
+    </>
+  );
+}
+
+const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
+
+it('replaces the previous toast', async () => {
+  await renderUi(<ToastButtons />);
+
+  await pressButton('Save');
+  await pressButton('Delete');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Deleted');
+});
+
+it('runs its action and closes', async () => {
+  const onUndo = jest.fn();
+  await renderUi(<ToastButtons onUndo={onUndo} />);
+
+  await pressButton('Delete');
+  await pressButton('Undo');
+
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByRole('alert')).toBeNull();
+});
