@@ -1,0 +1,19 @@
+export const TAU = 2 * Math.PI;
+
+export function interpolateLinear(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
+/** Maps value from [start, end] to [0, 1] with a clamped smoothstep. */
+export function getSmoothStep(start: number, end: number, value: number): number {
+  const fraction = Math.min(1, Math.max(0, (value - start) / (end - start)));
+  return fraction * fraction * (3 - 2 * fraction);
+}
+
+export function getMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+export function getQuantile(values: number[], fraction: number): number {
+  return values.toSorted((a, b) => a - b)[Math.round(fraction * (values.length - 1))] ?? NaN;
+}
