@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 
 from plan_generation.generator import InvalidOutputError
+from plan_generation.product_mentions import find_used_products
 from plan_generation.products import Product
 
 INCOMPATIBLE_PRODUCTS = (
@@ -22,7 +23,7 @@ def check_safety(*, texts: Iterable[str], products: Iterable[Product]) -> None:
     Pass the whole plan, since its steps can be skipped or reordered. The declared `products` make
     the check independent of language; the English `texts` catch a product that was not declared.
     """
-    used_products = set(products)
+    used_products = set(products) | find_used_products("\n".join(texts))
     if Product.SECOND_DRAIN_CLEANER in used_products:
         used_products.add(Product.DRAIN_CLEANER)
     for first, second in INCOMPATIBLE_PRODUCTS:

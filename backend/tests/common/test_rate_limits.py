@@ -1,0 +1,94 @@
+from datetime import timedelta
+
+import pytest
+from rest_framework.test import APIRequestFactory
+
+from common.client_ip import get_client_ip
+from common.errors import ApiError
+from common.models import RateLimitCounter
+from common.rate_limits import RateLimit, consume_rate_limits, refund_rate_limits
+from common.tasks import delete_expired_rate_limit_counters
+from tests.helpers import run_concurrently
+
+pytestmark = pytest.mark.django_db
+
+ONE_PER_HOUR = (RateLimit("hour", 1, timedelta(hours=1)), "subject")
+FIVE_PER_DAY = (RateLimit("day", 5, timedelta(days=1)), "subject")
+
+
+def try_consume(*limits):
+    try:
+        consume_rate_limits(limits)
+    except ApiError:
+        return False
+    return True
+
+
+def test_refusal_reports_the_seconds_until_the_window_ends(time_machine):
+    time_machine.move_to("2027-01-10T12:00Z", tick=False)
+    consume_rate_limits([ONE_PER_HOUR])
+    time_machine.shift(600)
+
+    with pytest.raises(ApiError) as raised:
+        consume_rate_limits([ONE_PER_HOUR])
+
+    assert raised.value.headers == {"Retry-After": "3000"}
+
+
+def test_counter_resets_after_its_window(time_machine):
+    time_machine.move_to("2027-01-10T12:00Z", tick=False)
+    consume_rate_limits([ONE_PER_HOUR])
+
+    time_machine.shift(3600)
+
+    assert try_consume(ONE_PER_HOUR)
+
+
+def test_refused_request_increments_no_counter():
+    for _ in range(3):
+        try_consume(ONE_PER_HOUR, FIVE_PER_DAY)
+
+    assert list(RateLimitCounter.objects.values_list("count", flat=True)) == [1, 1]
+
+
+def test_refund_allows_another_request():
+    consume_rate_limits([ONE_PER_HOUR])
+
+    refund_rate_limits([ONE_PER_HOUR])
+
+    assert try_consume(ONE_PER_HOUR)
+
+
+def test_cleanup_deletes_only_expired_counters(time_machine):
+    time_machine.move_to("2027-01-10T12:00Z")
+    consume_rate_limits([ONE_PER_HOUR, FIVE_PER_DAY])
+    time_machine.shift(timedelta(hours=2))
+
+    delete_expired_rate_limit_counters()
+
+    assert RateLimitCounter.objects.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_exactly_5_of_30_concurrent_requests_pass():
+    assert sum(run_concurrently(lambda _: try_consume(FIVE_PER_DAY), 30)) == 5
+
+
+@pytest.mark.parametrize(
+    ("proxy_count", "remote_address", "expected"),
+    [
+        (0, "192.0.2.1", "192.0.2.1"),
+        (0, "::ffff:192.0.2.1", "192.0.2.1"),
+        (0, "2001:db8::1234", "2001:db8::/64"),
+        (1, "192.0.2.1", "203.0.113.2"),
+    ],
+)
+def test_client_ip_trusts_only_the_configured_proxies(
+    settings, proxy_count, remote_address, expected
+):
+    settings.REST_FRAMEWORK = {**settings.REST_FRAMEWORK, "NUM_PROXIES": proxy_count}
+    request = APIRequestFactory().get(
+        "/", REMOTE_ADDR=remote_address, HTTP_X_FORWARDED_FOR="198.51.100.1, 203.0.113.2"
+    )
+
+    assert get_client_ip(request) == expected
