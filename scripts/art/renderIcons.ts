@@ -11,6 +11,8 @@ const ICON_SIZE = 1024;
 const NOTIFICATION_ICON_SIZE = 96;
 /** Android launchers keep a 66 dp circle of the 108 dp canvas under every mask. */
 const SAFE_ZONE_RATIO = 66 / 108;
+/** Above 1 because no mask applies, so the art may reach into the corners. */
+const NOTIFICATION_ICON_RATIO = 1.1;
 /** Eyes, mouth and nose. */
 const CUTOUT_FILLS = ['#1B2260', '#F2668B'];
 
@@ -47,7 +49,7 @@ async function renderSilhouette(svg: Element, size: number, bounds: Bounds): Pro
 export async function renderIcons(): Promise<void> {
   const head = readSvg('companion/mood/4');
   const adaptiveBounds = await getEnclosingSquare(head, SAFE_ZONE_RATIO);
-  const notificationBounds = await getEnclosingSquare(head, 1.1);
+  const notificationBounds = await getEnclosingSquare(head, NOTIFICATION_ICON_RATIO);
 
   const images = {
     // App Store Connect rejects an icon that has an alpha channel.

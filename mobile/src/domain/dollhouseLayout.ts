@@ -8,6 +8,7 @@ const FLOOR_HEIGHT = 158;
 const GROUND_HEIGHT = 110;
 const GROUND_OVERLAP = 60;
 const BLEED = 1;
+const BACKING = { left: 27, top: 166 };
 const CELL = { left: 36, stride: 208, width: 200, height: 150 };
 
 export type Bounds = { x: number; y: number; width: number; height: number };
@@ -23,6 +24,8 @@ export type DollhouseCell = CellContent & { bounds: Bounds };
 
 export type DollhouseLayout = {
   height: number;
+  /** Lies behind the walls, where it fills any seam that pixel rounding opens. */
+  backing: Bounds;
   roof: Bounds;
   /** Top to bottom, which is their paint order. */
   frames: Bounds[];
@@ -81,6 +84,12 @@ export function getDollhouseLayout(
 
   return {
     height,
+    backing: {
+      x: BACKING.left,
+      y: BACKING.top,
+      width: HOUSE_WIDTH - 2 * BACKING.left,
+      height: getFloorTop(floorCount) - BACKING.top,
+    },
     roof: { x: 0, y: 0, width: HOUSE_WIDTH, height: ROOF_HEIGHT + BLEED },
     frames: Array.from({ length: floorCount }, (_, rowIndex) => ({
       x: 0,

@@ -21,7 +21,7 @@ export function CompanionMessage({ pose, message }: CompanionMessageProps): Reac
   }, [message]);
 
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" collapsable={false}>
       <SpeechBubble text={message} leading={<Companion pose={pose} size={COMPANION_SIZE} />} />
     </View>
   );

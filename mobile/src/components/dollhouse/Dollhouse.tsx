@@ -24,6 +24,8 @@ type DollhouseProps = {
   focusRoomId?: string;
 };
 
+const WALL_COLOR = FRAME_PATHS[1].fill;
+
 export function getHouseStateName(state: HouseState): string {
   return translate(`dollhouse.stateNames.${state}`);
 }
@@ -41,6 +43,7 @@ export function Dollhouse({
 
   return (
     <View style={{ width, height: layout.height * scale }}>
+      <View style={[getBoundsStyle(layout.backing, scale), { backgroundColor: WALL_COLOR }]} />
       {/* A sibling of the room buttons: an accessible parent would hide them. */}
       <View
         accessible
