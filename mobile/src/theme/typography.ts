@@ -1,9 +1,10 @@
 import type { TextStyle } from 'react-native';
 
 // Required by file, because the package's index would bundle all six weights.
-export const FONT_ASSETS: Record<string, number> = {
-  GabaritoBold: require('@expo-google-fonts/gabarito/700Bold/Gabarito_700Bold.ttf'),
-  GabaritoExtraBold: require('@expo-google-fonts/gabarito/800ExtraBold/Gabarito_800ExtraBold.ttf'),
+export const FONT_ASSETS = {
+  GabaritoBold: require('@expo-google-fonts/gabarito/700Bold/Gabarito_700Bold.ttf') as number,
+  GabaritoExtraBold:
+    require('@expo-google-fonts/gabarito/800ExtraBold/Gabarito_800ExtraBold.ttf') as number,
 };
 
 export const typography = {
