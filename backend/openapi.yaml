@@ -67,6 +67,66 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: service_unavailable
+    delete:
+      operationId: deleteAccount
+      description: Delete the account with all its rows and files. A repeat gets `account_deleted`.
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      description: Exchange an Apple credential for tokens, creating the account on
+        first sign-in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error, bad_request, invalid_apple_credential
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: rate_limited
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: apple_not_configured, apple_unavailable, service_unavailable
   /auth/email/request:
     post:
       operationId: requestEmailCode
@@ -294,6 +354,275 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: model_unavailable, service_unavailable
+  /plans/report:
+    post:
+      operationId: reportPlan
+      description: Mail a report about a plan to the support address.
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanReportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error, bad_request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: rate_limited
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: mail_unavailable, service_unavailable
+  /rooms/{room_id}:
+    delete:
+      operationId: deleteRoom
+      description: Delete the room's photos and refuse later uploads for it. Idempotent.
+      parameters:
+      - in: path
+        name: room_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rooms
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_found
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
+  /sessions/{session_id}/photos/{slot}:
+    get:
+      operationId: downloadPhoto
+      description: Return the signed-in user's photo as a JPEG. Supports If-None-Match.
+      parameters:
+      - in: path
+        name: session_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          default: full
+          minLength: 1
+      - in: path
+        name: slot
+        schema:
+          type: string
+          enum:
+          - after
+          - before
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '304':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_found
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: storage_unavailable, service_unavailable
+    post:
+      operationId: uploadPhoto
+      description: Store a photo, replacing the one in the slot. Safe to repeat.
+      parameters:
+      - in: path
+        name: session_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: slot
+        schema:
+          type: string
+          enum:
+          - after
+          - before
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoredPhoto'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error, bad_request, invalid_image
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: storage_limit_exceeded
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: room_deleted
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: photo_too_large, too_many_pixels
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: storage_unavailable, service_unavailable
+    delete:
+      operationId: deletePhoto
+      description: Delete the photo in the slot. Idempotent.
+      parameters:
+      - in: path
+        name: session_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: slot
+        schema:
+          type: string
+          enum:
+          - after
+          - before
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_found
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
 components:
   schemas:
     AccessToken:
@@ -380,6 +709,29 @@ components:
       required:
       - code
       - message
+    AppleSignInRequest:
+      type: object
+      properties:
+        identityToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        authorizationCode:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        nonce:
+          type: string
+          minLength: 1
+          description: The value that was passed to Apple.
+          maxLength: 256
+        timezone:
+          type: string
+          description: An IANA name; an unknown one is ignored.
+      required:
+      - authorizationCode
+      - identityToken
+      - nonce
     AudioMode:
       enum:
       - voice
@@ -401,14 +753,20 @@ components:
       - validation_error
       - bad_request
       - invalid_code
+      - invalid_apple_credential
+      - invalid_image
       - not_authenticated
       - account_deleted
       - quota_exceeded
       - permission_denied
+      - storage_limit_exceeded
       - not_found
       - method_not_allowed
       - not_acceptable
       - generation_in_progress
+      - room_deleted
+      - photo_too_large
+      - too_many_pixels
       - payload_too_large
       - unsupported_media_type
       - plan_generation_failed
@@ -417,6 +775,9 @@ components:
       - server_error
       - model_unavailable
       - mail_unavailable
+      - apple_not_configured
+      - apple_unavailable
+      - storage_unavailable
       - service_unavailable
       type: string
     GeneratePlanRequest:
@@ -463,6 +824,20 @@ components:
       required:
       - estMinutes
       - text
+    GeneratedStepRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        estMinutes:
+          type: integer
+          maximum: 60
+          minimum: 1
+      required:
+      - estMinutes
+      - text
     Health:
       type: object
       properties:
@@ -483,6 +858,46 @@ components:
           type: string
           pattern: ^([01]\d|2[0-3]):[0-5]\d$
           nullable: true
+    PhotoUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A JPEG, PNG or WebP of at most 10 MB and 50 megapixels.
+        roomId:
+          type: string
+          format: uuid
+      required:
+      - file
+      - roomId
+    PlanReportRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/GeneratedStepRequest'
+          maxItems: 15
+          minItems: 1
+        text:
+          type: string
+          description: The chore text; empty for a plan that has none.
+          maxLength: 300
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        comment:
+          type: string
+          maxLength: 1000
+      required:
+      - reason
+      - steps
+      - text
+      - title
     RefreshTokenRequest:
       type: object
       properties:
@@ -492,6 +907,13 @@ components:
           maxLength: 2048
       required:
       - refreshToken
+    ReportReason:
+      enum:
+      - unsafe
+      - offensive
+      - unhelpful
+      - other
+      type: string
     SignInResult:
       type: object
       properties:
@@ -505,6 +927,15 @@ components:
       - accessToken
       - account
       - refreshToken
+    StoredPhoto:
+      type: object
+      properties:
+        key:
+          type: string
+          format: uuid
+          description: Differs for every upload.
+      required:
+      - key
     VerifyEmailRequest:
       type: object
       properties:

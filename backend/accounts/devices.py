@@ -9,7 +9,7 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.settings import api_settings
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
-from accounts.models import Device, User
+from accounts.models import DeletedAccount, Device, User
 from common.errors import ApiError, ErrorCode
 
 DEVICE_ID_CLAIM = "device_id"
@@ -67,4 +67,6 @@ def _get_active_device(token_class: type[Token], encoded_token: str) -> Device:
             id=token[DEVICE_ID_CLAIM], expires_at__gt=timezone.now()
         )
     except Device.DoesNotExist as error:
+        if DeletedAccount.objects.filter(id=token[api_settings.USER_ID_CLAIM]).exists():
+            raise ApiError(ErrorCode.ACCOUNT_DELETED) from error
         raise ApiError(ErrorCode.NOT_AUTHENTICATED) from error

@@ -95,3 +95,32 @@ class EmailCode(models.Model):
 
     def __str__(self) -> str:
         return f"EmailCode {self.pk}"
+
+
+class AppleIdentity(models.Model):
+    subject = models.CharField(max_length=255, unique=True)
+    user = models.ForeignKey(User, on_delete=models.CASCADE)
+    # Kept only to revoke the grant. Apple refuses it without the client secret.
+    refresh_token = models.TextField()
+
+    def __str__(self) -> str:
+        return f"AppleIdentity {self.pk}"
+
+
+class PendingAppleRevocation(models.Model):
+    """A deleted account's grant. The row outlives a broker or Apple outage."""
+
+    refresh_token = models.TextField()
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"PendingAppleRevocation {self.pk}"
+
+
+class DeletedAccount(models.Model):
+    """A tombstone, which tells the account's other devices to erase their data."""
+
+    id = models.UUIDField(primary_key=True)
+
+    def __str__(self) -> str:
+        return str(self.id)

@@ -26,6 +26,11 @@ class NormalizedEmailField(TrimmedTextField):
 class SignInTimezoneField(TrimmedTextField):
     """Treats an unknown name as absent: the user cannot correct it, and it must not block them."""
 
+    def __init__(self) -> None:
+        super().__init__(
+            required=False, allow_blank=True, help_text="An IANA name; an unknown one is ignored."
+        )
+
     def to_internal_value(self, data: Any) -> str:
         name = super().to_internal_value(data)
         return name if name in TIMEZONE_NAMES else ""
@@ -67,15 +72,20 @@ class EmailCodeSerializer(serializers.Serializer[Any]):
 
 class VerifyEmailSerializer(EmailCodeSerializer):
     code = TrimmedTextField(max_length=32, help_text="Six digits; spaces and dashes are ignored.")
-    timezone = SignInTimezoneField(
-        required=False, allow_blank=True, help_text="An IANA name; an unknown one is ignored."
-    )
+    timezone = SignInTimezoneField()
 
     def validate_code(self, code: str) -> str:
         digits = "".join(str(int(character)) for character in code if character.isdecimal())
         if len(digits) != CODE_LENGTH:
             raise serializers.ValidationError(f"code must have {CODE_LENGTH} digits.")
         return digits
+
+
+class AppleSignInSerializer(serializers.Serializer[Any]):
+    identityToken = TrimmedTextField(source="identity_token", max_length=8192)
+    authorizationCode = TrimmedTextField(source="authorization_code", max_length=1024)
+    nonce = TrimmedTextField(max_length=256, help_text="The value that was passed to Apple.")
+    timezone = SignInTimezoneField()
 
 
 class RefreshTokenSerializer(serializers.Serializer[Any]):

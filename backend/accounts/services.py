@@ -1,20 +1,53 @@
+from datetime import timedelta
 from typing import Any
 
 from django.db import transaction
 
+from accounts.apple_client import get_apple_sign_in_client
 from accounts.devices import SignInResult, register_device
 from accounts.email_codes import get_email_code_authenticator
-from accounts.models import User
+from accounts.models import AppleIdentity, User
+from common.errors import ApiError, ErrorCode
+from common.outbound import release_database_connection
+from common.rate_limits import RateLimit, consume_rate_limits, refund_rate_limits
+
+# Each attempt can cause a request to Apple.
+APPLE_FAILURE_LIMIT = RateLimit("apple-failure-hour", 50, timedelta(hours=1))
 
 
 def sign_in_with_email(
     *, email: str, code: str, client_ip: str, timezone: str | None = None
 ) -> SignInResult:
     get_email_code_authenticator().verify_code(email=email, code=code, client_ip=client_ip)
-    user, _ = User.objects.get_or_create(email=email, defaults={"timezone": timezone or "UTC"})
-    if timezone and timezone != user.timezone:
-        user = update_account(user=user, changes={"timezone": timezone})
-    return register_device(user=user)
+    return _complete_sign_in(_get_or_create_user(email, timezone), timezone)
+
+
+def sign_in_with_apple(
+    *,
+    identity_token: str,
+    authorization_code: str,
+    nonce: str,
+    client_ip: str,
+    timezone: str | None = None,
+) -> SignInResult:
+    client = get_apple_sign_in_client()
+    limits = [(APPLE_FAILURE_LIMIT, client_ip)]
+    consume_rate_limits(limits)
+    release_database_connection()
+    grant = client.authenticate(
+        identity_token=identity_token, authorization_code=authorization_code, nonce=nonce
+    )
+    refund_rate_limits(limits)
+    identity, _ = AppleIdentity.objects.update_or_create(
+        subject=grant.subject,
+        defaults={"refresh_token": grant.refresh_token},
+        create_defaults={
+            "refresh_token": grant.refresh_token,
+            # A callable runs only for a new subject, and rolls back if a concurrent insert wins.
+            "user": lambda: _get_or_create_user(grant.verified_email, timezone),
+        },
+    )
+    return _complete_sign_in(identity.user, timezone)
 
 
 @transaction.atomic
@@ -30,5 +63,21 @@ def update_account(*, user: User, changes: dict[str, Any]) -> User:
 
 def lock_user(user: User) -> User:
     """Reload `user` under a row lock that lasts until the current transaction ends."""
-    # no_key leaves inserts that reference the user unblocked.
-    return User.objects.select_for_update(no_key=True).get(id=user.id)
+    try:
+        # no_key leaves inserts that reference the user unblocked.
+        return User.objects.select_for_update(no_key=True).get(id=user.id)
+    except User.DoesNotExist as error:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED) from error
+
+
+def _get_or_create_user(email: str | None, timezone: str | None) -> User:
+    defaults = {"timezone": timezone or "UTC"}
+    if email is None:
+        return User.objects.create(**defaults)
+    return User.objects.get_or_create(email=email, defaults=defaults)[0]
+
+
+def _complete_sign_in(user: User, timezone: str | None) -> SignInResult:
+    if timezone and timezone != user.timezone:
+        user = update_account(user=user, changes={"timezone": timezone})
+    return register_device(user=user)

@@ -5,17 +5,19 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
+from accounts.deletion import delete_account
 from accounts.devices import refresh_access_token, revoke_device
 from accounts.email_codes import get_email_code_authenticator
 from accounts.serializers import (
     AccessTokenSerializer,
     AccountSerializer,
+    AppleSignInSerializer,
     EmailCodeSerializer,
     RefreshTokenSerializer,
     SignInResultSerializer,
     VerifyEmailSerializer,
 )
-from accounts.services import sign_in_with_email, update_account
+from accounts.services import sign_in_with_apple, sign_in_with_email, update_account
 from common.client_ip import get_client_ip
 from common.errors import ErrorCode
 from common.requests import validate_body
@@ -52,6 +54,28 @@ class VerifyEmailCodeView(PublicAPIView):
         """Exchange a code for tokens, creating the account on first sign-in."""
         body = validate_body(request, VerifyEmailSerializer)
         result = sign_in_with_email(**body, client_ip=get_client_ip(request))
+        return Response(SignInResultSerializer(result).data)
+
+
+class AppleSignInView(PublicAPIView):
+    @extend_schema(
+        operation_id="signInWithApple",
+        request=AppleSignInSerializer,
+        responses={
+            200: SignInResultSerializer,
+            **describe_errors(
+                *BODY_ERRORS,
+                ErrorCode.INVALID_APPLE_CREDENTIAL,
+                ErrorCode.RATE_LIMITED,
+                ErrorCode.APPLE_NOT_CONFIGURED,
+                ErrorCode.APPLE_UNAVAILABLE,
+            ),
+        },
+    )
+    def post(self, request: Request) -> Response:
+        """Exchange an Apple credential for tokens, creating the account on first sign-in."""
+        body = validate_body(request, AppleSignInSerializer)
+        result = sign_in_with_apple(**body, client_ip=get_client_ip(request))
         return Response(SignInResultSerializer(result).data)
 
 
@@ -101,3 +125,12 @@ class AccountView(APIView):
         changes = validate_body(request, AccountSerializer, partial=True)
         user = update_account(user=get_request_user(request), changes=changes)
         return Response(AccountSerializer(user).data)
+
+    @extend_schema(
+        operation_id="deleteAccount",
+        responses={204: None, **describe_errors(*AUTHENTICATION_ERRORS)},
+    )
+    def delete(self, request: Request) -> Response:
+        """Delete the account with all its rows and files. A repeat gets `account_deleted`."""
+        delete_account(user=get_request_user(request))
+        return Response(status=status.HTTP_204_NO_CONTENT)

@@ -1,13 +1,31 @@
 """Layout and traversal of the default storage. Every file is under `users/<user id>/`."""
 
+import logging
 from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
+from boto3.exceptions import Boto3Error
+from botocore.exceptions import BotoCoreError, ClientError
 from django.apps import apps
 from django.core.files.storage import default_storage
 from django.db.models import FileField
 
+from common.errors import ApiError, ErrorCode
+
+logger = logging.getLogger(__name__)
+
 USERS_DIRECTORY = "users"
+STORAGE_ERRORS = (OSError, Boto3Error, BotoCoreError, ClientError)
+
+
+@contextmanager
+def convert_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except STORAGE_ERRORS as error:
+        logger.error("A storage operation failed: %r", error)
+        raise ApiError(ErrorCode.STORAGE_UNAVAILABLE) from error
 
 
 def get_user_directory(user_id: UUID) -> str:

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from common.models import PendingFileDeletion, RateLimitCounter
 from common.storage import (
+    STORAGE_ERRORS,
     USERS_DIRECTORY,
     delete_directory,
     find_unreferenced_paths,
@@ -22,8 +23,7 @@ def delete_expired_rate_limit_counters() -> None:
     RateLimitCounter.objects.filter(expires_at__lte=timezone.now()).delete()
 
 
-# Storage backends share no exception base class.
-@shared_task(autoretry_for=(Exception,), retry_backoff=True, max_retries=8)
+@shared_task(autoretry_for=STORAGE_ERRORS, retry_backoff=True, max_retries=8)
 def delete_pending_files(deletion_ids: list[int]) -> None:
     for deletion in PendingFileDeletion.objects.filter(id__in=deletion_ids):
         if deletion.is_directory:

@@ -5,6 +5,8 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from botocore.config import Config
+from celery.schedules import crontab
 from django.core.exceptions import ImproperlyConfigured
 
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -33,6 +35,8 @@ INSTALLED_APPS = [
     "common",
     "accounts",
     "plan_generation",
+    "photos",
+    "support",
 ]
 
 MIDDLEWARE = [
@@ -85,6 +89,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AudioMode": "accounts.models.AudioMode",
         "ErrorCode": "common.errors.ErrorCode",
+        "ReportReason": "support.reports.ReportReason",
     },
 }
 
@@ -99,6 +104,21 @@ SIMPLE_JWT = {
     "REFRESH_TOKEN_LIFETIME": timedelta(days=100 * 365),
 }
 
+# Sign in with Apple. It is off without APPLE_CLIENT_ID, and needs the other three with it.
+
+APPLE_SIGN_IN_CLIENT = "accounts.apple_client.HttpAppleSignInClient"
+APPLE_BASE_URL = "https://appleid.apple.com"
+APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID", default="")
+if APPLE_CLIENT_ID:
+    APPLE_TEAM_ID = env.str("APPLE_TEAM_ID")
+    APPLE_KEY_ID = env.str("APPLE_KEY_ID")
+    APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", multiline=True)
+
+# Support
+
+OPERATOR_NAME = env.str("OPERATOR_NAME")
+SUPPORT_EMAIL = env.str("SUPPORT_EMAIL")
+
 # Mail
 
 EMAIL_HOST = env.str("EMAIL_HOST")
@@ -109,6 +129,19 @@ EMAIL_USE_SSL = env.bool("EMAIL_USE_SSL", default=False)
 EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", default=not EMAIL_USE_SSL)
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+
+# File storage: an S3 bucket if S3_BUCKET_NAME is set, otherwise the directory MEDIA_ROOT.
+
+S3_BUCKET_NAME = env.str("S3_BUCKET_NAME", default="")
+if S3_BUCKET_NAME:
+    STORAGES = {"default": {"BACKEND": "storages.backends.s3.S3Storage"}}
+    AWS_STORAGE_BUCKET_NAME = S3_BUCKET_NAME
+    AWS_S3_ENDPOINT_URL = env.str("S3_ENDPOINT_URL", default=None)
+    AWS_S3_CLIENT_CONFIG = Config(connect_timeout=5, read_timeout=10, retries={"max_attempts": 1})
+else:
+    MEDIA_ROOT = env.str("MEDIA_ROOT")
+
+PHOTO_STORAGE_LIMIT_BYTES = env.int("PHOTO_STORAGE_LIMIT_MB", default=5120) * 1024 * 1024
 
 # Plan generation
 
@@ -125,7 +158,22 @@ REDIS_URL = env.str("REDIS_URL")
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
+# A request must not wait for an unreachable broker; the requeue tasks recover what it drops.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 5}
 CELERY_BEAT_SCHEDULE = {
+    "requeue-pending-file-deletions": {
+        "task": "common.tasks.requeue_pending_file_deletions",
+        "schedule": timedelta(hours=1),
+    },
+    "delete-orphaned-files": {
+        "task": "common.tasks.delete_orphaned_files",
+        "schedule": crontab(hour=3, minute=0),
+    },
+    "requeue-pending-apple-revocations": {
+        "task": "accounts.tasks.requeue_pending_apple_revocations",
+        "schedule": timedelta(hours=1),
+    },
     "delete-expired-rate-limit-counters": {
         "task": "common.tasks.delete_expired_rate_limit_counters",
         "schedule": timedelta(hours=1),

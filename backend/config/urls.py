@@ -6,6 +6,8 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("plan_generation.urls")),
+    path("", include("photos.urls")),
+    path("", include("support.urls")),
 ]
 
 handler400 = "common.views.handle_bad_request"

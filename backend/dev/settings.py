@@ -1,6 +1,7 @@
 """Development settings: the production settings with stand-ins for Redis, SMTP and the model."""
 
 import os
+from pathlib import Path
 
 # config.settings refuses to load without these.
 ENVIRONMENT_DEFAULTS = {
@@ -9,8 +10,11 @@ ENVIRONMENT_DEFAULTS = {
     "SECURE_SSL_REDIRECT": "false",
     "DATABASE_URL": "postgres:///tidytuft",
     "REDIS_URL": "memory://",
+    "MEDIA_ROOT": str(Path(__file__).resolve().parent.parent / "media"),
     "EMAIL_HOST": "",
     "DEFAULT_FROM_EMAIL": "Tidytuft <hello@tidytuft.test>",
+    "OPERATOR_NAME": "Tidytuft",
+    "SUPPORT_EMAIL": "support@tidytuft.test",
     "MODEL_BASE_URL": "",
     "MODEL_NAME": "",
 }
@@ -36,6 +40,9 @@ CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}
 EMAIL_CODE_AUTHENTICATOR = "dev.logins.DevEmailCodeAuthenticator"
 if not production.EMAIL_HOST:
     EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+
+if not production.APPLE_CLIENT_ID:
+    APPLE_SIGN_IN_CLIENT = "dev.fake_apple_client.FakeAppleSignInClient"
 
 FAKE_MODEL_DELAY_SECONDS = production.env.float("FAKE_MODEL_DELAY_SECONDS", default=1.0)
 if not production.MODEL_BASE_URL:

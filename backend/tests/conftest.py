@@ -18,3 +18,9 @@ def api_client(db):
 @pytest.fixture
 def authenticated_client(user):
     return create_authenticated_client(user)
+
+
+@pytest.fixture(autouse=True)
+def media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+    return settings.MEDIA_ROOT
