@@ -1,0 +1,7 @@
+from django.urls import path
+
+from voice import views
+
+urlpatterns = [
+    path("voice/clips", views.VoiceClipView.as_view()),
+]
