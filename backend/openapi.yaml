@@ -395,6 +395,78 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: mail_unavailable, service_unavailable
+  /plans/substeps:
+    post:
+      operationId: generateSubsteps
+      description: Divide one step of a plan into substeps. Pro only; a success counts
+        under fair use.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[!-~]{1,128}$
+        description: A repeat with the same key returns the stored result and uses
+          no quota.
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GenerateSubstepsRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GeneratedSubsteps'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error, bad_request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '402':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: pro_required
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: generation_in_progress
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: plan_generation_failed
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: rate_limited, fair_use_limit
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: model_unavailable, service_unavailable
   /rooms/{room_id}:
     delete:
       operationId: deleteRoom
@@ -623,6 +695,163 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: service_unavailable
+  /subscription/app-store-notifications:
+    post:
+      operationId: receiveAppStoreNotification
+      description: Receive an App Store Server Notification V2. Apple's signature
+        authenticates it.
+      tags:
+      - subscription
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppStoreNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error, bad_request
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: receipt_invalid
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: store_not_configured, service_unavailable
+  /subscription/confirm:
+    post:
+      operationId: confirmSubscription
+      description: Grant Pro for a store receipt. Idempotent. 400 and 422 are final;
+        retry other errors.
+      tags:
+      - subscription
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmSubscriptionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error, bad_request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: purchase_pending
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: receipt_invalid, receipt_expired, receipt_revoked, receipt_in_use
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: rate_limited
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: store_not_configured, store_unavailable, service_unavailable
+  /voice/clips:
+    post:
+      operationId: getVoiceClip
+      description: Return `text` as speech. Content-Type names the audio format. Pro
+        only.
+      tags:
+      - voice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoiceClipRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            audio/wav:
+              schema:
+                type: string
+                format: binary
+            audio/mpeg:
+              schema:
+                type: string
+                format: binary
+            audio/aac:
+              schema:
+                type: string
+                format: binary
+            audio/flac:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error, bad_request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '402':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: pro_required
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: rate_limited
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: speech_unavailable, storage_unavailable, service_unavailable
 components:
   schemas:
     AccessToken:
@@ -709,6 +938,15 @@ components:
       required:
       - code
       - message
+    AppStoreNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+          maxLength: 65536
+      required:
+      - signedPayload
     AppleSignInRequest:
       type: object
       properties:
@@ -738,6 +976,25 @@ components:
       - ambient
       - 'off'
       type: string
+    ConfirmSubscriptionRequest:
+      type: object
+      properties:
+        store:
+          $ref: '#/components/schemas/Store'
+        receipt:
+          type: string
+          minLength: 1
+          description: The App Store's signed transaction (JWS), or Google Play's
+            purchase token.
+          maxLength: 16384
+        isRestore:
+          type: boolean
+          description: True only when the user chose Restore; it moves another account's
+            subscription.
+      required:
+      - isRestore
+      - receipt
+      - store
     EmailCodeRequest:
       type: object
       properties:
@@ -758,6 +1015,7 @@ components:
       - not_authenticated
       - account_deleted
       - quota_exceeded
+      - pro_required
       - permission_denied
       - storage_limit_exceeded
       - not_found
@@ -767,9 +1025,14 @@ components:
       - room_deleted
       - photo_too_large
       - too_many_pixels
+      - purchase_pending
       - payload_too_large
       - unsupported_media_type
       - plan_generation_failed
+      - receipt_invalid
+      - receipt_expired
+      - receipt_revoked
+      - receipt_in_use
       - rate_limited
       - fair_use_limit
       - server_error
@@ -778,6 +1041,9 @@ components:
       - apple_not_configured
       - apple_unavailable
       - storage_unavailable
+      - speech_unavailable
+      - store_not_configured
+      - store_unavailable
       - service_unavailable
       type: string
     GeneratePlanRequest:
@@ -794,6 +1060,28 @@ components:
       required:
       - roomName
       - text
+    GenerateSubstepsRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/GeneratedStepRequest'
+          maxItems: 15
+          minItems: 1
+        stepIndex:
+          type: integer
+          maximum: 14
+          minimum: 0
+          description: The zero-based index in `steps` of the step to divide.
+      required:
+      - stepIndex
+      - steps
+      - title
     GeneratedPlan:
       type: object
       properties:
@@ -838,6 +1126,19 @@ components:
       required:
       - estMinutes
       - text
+    GeneratedSubsteps:
+      type: object
+      properties:
+        substeps:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+            minLength: 1
+          maxItems: 4
+          minItems: 2
+      required:
+      - substeps
     Health:
       type: object
       properties:
@@ -927,6 +1228,11 @@ components:
       - accessToken
       - account
       - refreshToken
+    Store:
+      enum:
+      - app_store
+      - google_play
+      type: string
     StoredPhoto:
       type: object
       properties:
@@ -955,6 +1261,15 @@ components:
       required:
       - code
       - email
+    VoiceClipRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - text
   securitySchemes:
     bearerAuth:
       type: http

@@ -14,6 +14,7 @@ class ErrorCode(models.TextChoices):
     NOT_AUTHENTICATED = "not_authenticated", "The token is missing, invalid, expired or revoked."
     ACCOUNT_DELETED = "account_deleted", "The account of this token was deleted."
     QUOTA_EXCEEDED = "quota_exceeded", "The free plan quota of this month is used."
+    PRO_REQUIRED = "pro_required", "The request needs an active Pro subscription."
     PERMISSION_DENIED = "permission_denied", "The account lacks permission for this request."
     STORAGE_LIMIT_EXCEEDED = "storage_limit_exceeded", "The account's photo storage is full."
     NOT_FOUND = "not_found", "The resource does not exist."
@@ -26,9 +27,14 @@ class ErrorCode(models.TextChoices):
     ROOM_DELETED = "room_deleted", "The room was deleted."
     PHOTO_TOO_LARGE = "photo_too_large", "The file exceeds 10 MB."
     TOO_MANY_PIXELS = "too_many_pixels", "The image exceeds 50 megapixels or 65,535 pixels a side."
+    PURCHASE_PENDING = "purchase_pending", "The store has not received the payment yet."
     PAYLOAD_TOO_LARGE = "payload_too_large", "The request body exceeds the size limit."
     UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type", "The Content-Type is not supported."
     PLAN_GENERATION_FAILED = "plan_generation_failed", "The model output was invalid or unsafe."
+    RECEIPT_INVALID = "receipt_invalid", "The receipt is not authentic or not for this app."
+    RECEIPT_EXPIRED = "receipt_expired", "The receipt's subscription period has ended."
+    RECEIPT_REVOKED = "receipt_revoked", "The purchase was refunded, revoked or replaced."
+    RECEIPT_IN_USE = "receipt_in_use", "The subscription belongs to another account."
     RATE_LIMITED = "rate_limited", "The rate limit is exceeded."
     FAIR_USE_LIMIT = "fair_use_limit", "The fair-use limit of this month is reached."
     SERVER_ERROR = "server_error", "An unexpected server error occurred."
@@ -37,6 +43,9 @@ class ErrorCode(models.TextChoices):
     APPLE_NOT_CONFIGURED = "apple_not_configured", "APPLE_CLIENT_ID is not set on the server."
     APPLE_UNAVAILABLE = "apple_unavailable", "The request to Apple failed."
     STORAGE_UNAVAILABLE = "storage_unavailable", "The file storage is unavailable."
+    SPEECH_UNAVAILABLE = "speech_unavailable", "The speech synthesizer is unavailable."
+    STORE_NOT_CONFIGURED = "store_not_configured", "The server has no settings for this store."
+    STORE_UNAVAILABLE = "store_unavailable", "The request to the store failed."
     SERVICE_UNAVAILABLE = "service_unavailable", "The database is unavailable."
 
 
@@ -49,18 +58,24 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.NOT_AUTHENTICATED: 401,
     ErrorCode.ACCOUNT_DELETED: 401,
     ErrorCode.QUOTA_EXCEEDED: 402,
+    ErrorCode.PRO_REQUIRED: 402,
     ErrorCode.PERMISSION_DENIED: 403,
     ErrorCode.STORAGE_LIMIT_EXCEEDED: 403,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.METHOD_NOT_ALLOWED: 405,
     ErrorCode.NOT_ACCEPTABLE: 406,
     ErrorCode.GENERATION_IN_PROGRESS: 409,
+    ErrorCode.PURCHASE_PENDING: 409,
     ErrorCode.ROOM_DELETED: 409,
     ErrorCode.PHOTO_TOO_LARGE: 413,
     ErrorCode.TOO_MANY_PIXELS: 413,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.UNSUPPORTED_MEDIA_TYPE: 415,
     ErrorCode.PLAN_GENERATION_FAILED: 422,
+    ErrorCode.RECEIPT_INVALID: 422,
+    ErrorCode.RECEIPT_EXPIRED: 422,
+    ErrorCode.RECEIPT_REVOKED: 422,
+    ErrorCode.RECEIPT_IN_USE: 422,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.FAIR_USE_LIMIT: 429,
     ErrorCode.SERVER_ERROR: 500,
@@ -69,6 +84,9 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.APPLE_NOT_CONFIGURED: 503,
     ErrorCode.APPLE_UNAVAILABLE: 503,
     ErrorCode.STORAGE_UNAVAILABLE: 503,
+    ErrorCode.SPEECH_UNAVAILABLE: 503,
+    ErrorCode.STORE_NOT_CONFIGURED: 503,
+    ErrorCode.STORE_UNAVAILABLE: 503,
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }
 

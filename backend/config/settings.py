@@ -35,6 +35,8 @@ INSTALLED_APPS = [
     "common",
     "accounts",
     "plan_generation",
+    "subscriptions",
+    "voice",
     "photos",
     "support",
 ]
@@ -146,11 +148,37 @@ PHOTO_STORAGE_LIMIT_BYTES = env.int("PHOTO_STORAGE_LIMIT_MB", default=5120) * 10
 # Plan generation
 
 PLAN_GENERATOR = "plan_generation.model_generator.ModelPlanGenerator"
+SUBSTEP_GENERATOR = "plan_generation.substeps.model_generator.ModelSubstepGenerator"
 MODEL_BASE_URL = env.str("MODEL_BASE_URL")
 MODEL_NAME = env.str("MODEL_NAME")
 MODEL_API_KEY = env.str("MODEL_API_KEY", default="")
 # Covers the retry too, and stays under the app's 30-second request timeout.
 MODEL_TIMEOUT_SECONDS = 25.0
+
+# Voice
+
+SPEECH_SYNTHESIZER = "voice.model_synthesizer.ModelSpeechSynthesizer"
+SPEECH_BASE_URL = env.str("SPEECH_BASE_URL")
+SPEECH_MODEL = env.str("SPEECH_MODEL")
+SPEECH_VOICE = env.str("SPEECH_VOICE")
+SPEECH_FORMAT = env.str("SPEECH_FORMAT", default="wav")
+SPEECH_API_KEY = env.str("SPEECH_API_KEY", default="")
+SPEECH_TIMEOUT_SECONDS = 25.0
+
+# Subscriptions. A store whose settings are empty grants nothing.
+
+RECEIPT_VERIFIERS = {
+    "app_store": "subscriptions.app_store.AppStoreVerifier",
+    "google_play": "subscriptions.google_play.GooglePlayVerifier",
+}
+APP_STORE_BUNDLE_ID = env.str("APP_STORE_BUNDLE_ID", default="")
+APP_STORE_ROOT_CERTIFICATE_FILE = env.str("APP_STORE_ROOT_CERTIFICATE_FILE", default="")
+APP_STORE_ENVIRONMENTS = env.list("APP_STORE_ENVIRONMENTS", default=["Production"])
+GOOGLE_PLAY_PACKAGE_NAME = env.str("GOOGLE_PLAY_PACKAGE_NAME", default="")
+GOOGLE_PLAY_SERVICE_ACCOUNT_FILE = env.str("GOOGLE_PLAY_SERVICE_ACCOUNT_FILE", default="")
+GOOGLE_PLAY_ACCEPT_TEST_PURCHASES = env.bool("GOOGLE_PLAY_ACCEPT_TEST_PURCHASES", default=False)
+GOOGLE_PLAY_BASE_URL = "https://androidpublisher.googleapis.com"
+GOOGLE_PLAY_TIMEOUT_SECONDS = 8.0
 
 # Background jobs and live updates
 
@@ -180,6 +208,18 @@ CELERY_BEAT_SCHEDULE = {
     },
     "delete-expired-credentials": {
         "task": "accounts.tasks.delete_expired_credentials",
+        "schedule": timedelta(hours=1),
+    },
+    "refresh-due-subscriptions": {
+        "task": "subscriptions.tasks.refresh_due_subscriptions",
+        "schedule": timedelta(minutes=1),
+    },
+    "delete-expired-subscriptions": {
+        "task": "subscriptions.tasks.delete_expired_subscriptions",
+        "schedule": timedelta(hours=1),
+    },
+    "delete-unused-clips": {
+        "task": "voice.tasks.delete_unused_clips",
         "schedule": timedelta(hours=1),
     },
     "delete-expired-generations": {

@@ -6,6 +6,9 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("plan_generation.urls")),
+    path("", include("plan_generation.substeps.urls")),
+    path("", include("subscriptions.urls")),
+    path("", include("voice.urls")),
     path("", include("photos.urls")),
     path("", include("support.urls")),
 ]

@@ -17,6 +17,9 @@ ENVIRONMENT_DEFAULTS = {
     "SUPPORT_EMAIL": "support@tidytuft.test",
     "MODEL_BASE_URL": "",
     "MODEL_NAME": "",
+    "SPEECH_BASE_URL": "",
+    "SPEECH_MODEL": "",
+    "SPEECH_VOICE": "",
 }
 for name, value in ENVIRONMENT_DEFAULTS.items():
     os.environ.setdefault(name, value)
@@ -47,3 +50,11 @@ if not production.APPLE_CLIENT_ID:
 FAKE_MODEL_DELAY_SECONDS = production.env.float("FAKE_MODEL_DELAY_SECONDS", default=1.0)
 if not production.MODEL_BASE_URL:
     PLAN_GENERATOR = "dev.fake_plan_generator.FakePlanGenerator"
+    SUBSTEP_GENERATOR = "dev.fake_substep_generator.FakeSubstepGenerator"
+
+if not production.SPEECH_BASE_URL:
+    SPEECH_SYNTHESIZER = "dev.espeak_synthesizer.EspeakSynthesizer"
+
+RECEIPT_VERIFIERS = dict.fromkeys(
+    production.RECEIPT_VERIFIERS, "dev.subscriptions.FakeReceiptVerifier"
+)

@@ -4,6 +4,7 @@ from django.views.decorators.http import require_GET
 
 from config import urls as production
 from dev.logins import LOGIN_CODE, SEEDED_LOGINS
+from dev.subscriptions import LapseSubscriptionView
 
 
 # A plain Django view, which drf-spectacular leaves out of openapi.yaml.
@@ -15,6 +16,7 @@ def list_logins(request: HttpRequest) -> JsonResponse:
 
 urlpatterns = [
     path("dev/logins", list_logins),
+    path("dev/subscription/lapse", LapseSubscriptionView.as_view()),
     path("", include(production)),
 ]
 
