@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import timedelta
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
@@ -24,23 +24,32 @@ class RateLimit:
 # A limit and the subject that it is counted for: a user id, an email or an IP address.
 SubjectLimit = tuple[RateLimit, str]
 
+# The ORM has no conditional upsert; its equivalent takes five statements.
+INCREMENT_SQL = f"""
+    INSERT INTO {RateLimitCounter._meta.db_table} AS counter (key, count, expires_at)
+    VALUES (%(key)s, 1, %(expires_at)s)
+    ON CONFLICT (key) DO UPDATE SET
+        count = CASE WHEN counter.expires_at > %(now)s THEN counter.count + 1 ELSE 1 END,
+        expires_at = CASE
+            WHEN counter.expires_at > %(now)s THEN counter.expires_at ELSE %(expires_at)s
+        END
+    RETURNING count, expires_at
+"""
+
 
 @transaction.atomic
 def consume_rate_limits(limits: Iterable[SubjectLimit]) -> None:
     """Increment every counter, or none and raise `rate_limited` if one is at its maximum."""
     now = timezone.now()
     blocked_until = now
-    for key, limit in _index_limits_by_key(limits):
-        counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
-            key=key, defaults={"expires_at": now + limit.window}
-        )
-        if counter.expires_at <= now:
-            counter.count = 0
-            counter.expires_at = now + limit.window
-        if counter.count >= limit.max_count:
-            blocked_until = max(blocked_until, counter.expires_at)
-        counter.count += 1
-        counter.save()
+    with connection.cursor() as cursor:
+        for key, limit in _index_limits_by_key(limits):
+            cursor.execute(
+                INCREMENT_SQL, {"key": key, "now": now, "expires_at": now + limit.window}
+            )
+            count, expires_at = cursor.fetchone()
+            if count > limit.max_count:
+                blocked_until = max(blocked_until, expires_at)
     if blocked_until > now:
         retry_after_seconds = math.ceil((blocked_until - now).total_seconds())
         raise ApiError(ErrorCode.RATE_LIMITED, retry_after_seconds=retry_after_seconds)
