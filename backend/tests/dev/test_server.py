@@ -6,9 +6,7 @@ import os
 import subprocess
 import sys
 import threading
-import time
 from contextlib import closing
-from urllib.parse import urlsplit
 
 import httpx2
 import psycopg
@@ -20,17 +18,9 @@ from psycopg import sql
 from tests.helpers import find_free_port
 from tests.model_server import build_completion, run_model_server
 from tests.plan_generation.outputs import build_output
+from tests.processes import build_database_url, wait_until
 
 COMMAND = [sys.executable, "-m", "dev"]
-POLL_TIMEOUT_SECONDS = 120
-
-
-def wait_until(get_result):
-    deadline = time.monotonic() + POLL_TIMEOUT_SECONDS
-    while not (result := get_result()):
-        assert time.monotonic() < deadline, f"No result within {POLL_TIMEOUT_SECONDS} seconds"
-        time.sleep(0.1)
-    return result
 
 
 def is_healthy(client):
@@ -49,8 +39,7 @@ def model_server():
 @pytest.fixture(scope="module")
 def missing_database_url():
     database_name = f"test_dev_server_{os.getpid()}"
-    scheme, netloc, _, query, _ = urlsplit(os.environ["DATABASE_URL"])
-    yield f"{scheme}://{netloc}/{database_name}?{query}"
+    yield build_database_url(database_name)
     parameters = {**connection.get_connection_params(), "dbname": "postgres"}
     with psycopg.connect(**parameters, autocommit=True) as maintenance:
         statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
