@@ -1,0 +1,22 @@
+import type { AxiosInstance } from 'axios';
+
+import type { AccountCache } from './db/accountCache';
+import type { Credentials } from './db/credentials';
+import type { Database } from './db/database';
+import type { PersistedStore } from './db/persistedStore';
+import type { Preferences } from './db/preferences';
+import type { Services } from './services/types';
+
+/** The resources of one signed-in account. Every action and background job receives it. */
+export interface AccountScope {
+  accountId: string;
+  services: Services;
+  database: Database;
+  /** Authenticated as this account. Rejects with `ApiError`. */
+  api: AxiosInstance;
+  accountCache: PersistedStore<AccountCache>;
+  credentials: PersistedStore<Credentials | null>;
+  preferences: PersistedStore<Preferences>;
+  /** Aborts at sign-out. */
+  signal: AbortSignal;
+}

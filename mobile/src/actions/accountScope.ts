@@ -1,0 +1,58 @@
+import type { AccountScope } from '../accountScope';
+import { createAuthenticatedClient } from '../api/authenticatedClient';
+import { loadAccountCache } from '../db/accountCache';
+import { loadCredentials } from '../db/credentials';
+import { openDatabase } from '../db/database';
+import { loadPreferences } from '../db/preferences';
+import type { Account } from '../domain/account';
+import type { Services } from '../services/types';
+
+export interface AccountHandle {
+  scope: AccountScope;
+  /** Aborts the account's requests and jobs, and closes its database. */
+  close: () => Promise<void>;
+}
+
+function getDatabaseFileName(accountId: string): string {
+  return `account-${accountId}.db`;
+}
+
+export async function openAccount(
+  services: Services,
+  account: Account,
+  onAccountDeleted: () => void,
+): Promise<AccountHandle> {
+  const [accountCache, credentials, preferences] = await Promise.all([
+    loadAccountCache(services.settingsStorage, account),
+    loadCredentials(services.secureStorage, account.id),
+    loadPreferences(services.settingsStorage, account.id),
+  ]);
+  const connection = await services.sqlite.openDatabase(getDatabaseFileName(account.id));
+  const database = await openDatabase(connection);
+  const abortController = new AbortController();
+  const { signal } = abortController;
+
+  return {
+    scope: {
+      accountId: account.id,
+      services,
+      database,
+      api: createAuthenticatedClient({ services, credentials, signal, onAccountDeleted }),
+      accountCache,
+      credentials,
+      preferences,
+      signal,
+    },
+    close() {
+      abortController.abort();
+      return database.close();
+    },
+  };
+}
+
+/** Removes everything that a closed account has on this device. */
+export async function eraseAccountData(scope: AccountScope): Promise<void> {
+  await scope.services.sqlite.deleteDatabase(getDatabaseFileName(scope.accountId));
+  await scope.accountCache.erase();
+  await scope.preferences.erase();
+}

@@ -1,0 +1,44 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { AccountScope } from '../accountScope';
+import { findPlan, type Plan } from '../db/plans';
+import { deleteRecord, saveRecord } from '../db/syncedRecords';
+import { parsePlanContent, type PlanContent } from '../domain/plan';
+
+export type PlanInput = PlanContent & Pick<Plan, 'roomId' | 'origin'>;
+export type PlanChanges = Partial<Pick<Plan, 'title' | 'steps' | 'isDraft'>>;
+
+/** Stores a saved plan and returns its id. */
+export async function createPlan(scope: AccountScope, input: PlanInput): Promise<string> {
+  const now = scope.services.clock.now();
+  const content = parsePlanContent(input);
+  const plan = {
+    ...input,
+    ...content,
+    id: randomUUID(),
+    sourcePrompt: content.title,
+    isDraft: false,
+    createdAt: now,
+  };
+  await scope.database.write((executor) => saveRecord(executor, 'plan', plan, now));
+  return plan.id;
+}
+
+export function updatePlan(
+  scope: AccountScope,
+  planId: string,
+  changes: PlanChanges,
+): Promise<void> {
+  return scope.database.write(async (executor) => {
+    const plan = await findPlan(executor, planId);
+    if (plan === null) throw new Error(`Plan ${planId} does not exist`);
+    const changedPlan = { ...plan, ...changes };
+    const values = { ...changedPlan, ...parsePlanContent(changedPlan) };
+    await saveRecord(executor, 'plan', values, scope.services.clock.now());
+  });
+}
+
+/** The plan's sessions remain in its room's history. */
+export function deletePlan(scope: AccountScope, planId: string): Promise<void> {
+  return scope.database.write((executor) => deleteRecord(executor, 'plan', planId));
+}

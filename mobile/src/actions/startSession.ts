@@ -1,0 +1,94 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { AccountScope } from '../accountScope';
+import { getCachedAccount } from '../db/accountCache';
+import { findLastCleanedDate } from '../db/cleanedDates';
+import type { Executor } from '../db/database';
+import { findPlan } from '../db/plans';
+import { listRooms } from '../db/rooms';
+import {
+  findOpenSession,
+  findSession,
+  saveSession,
+  setRemainderOffer,
+  type Session,
+} from '../db/sessions';
+import { saveRecord } from '../db/syncedRecords';
+import { getHouseState } from '../domain/houseState';
+import { toLocalDate } from '../domain/localDate';
+import { saveTransition } from './sessionEvents';
+
+export type SessionSource =
+  | { type: 'plan'; planId: string }
+  /** The steps that an expired session did not reach. */
+  | { type: 'remainder'; sessionId: string };
+
+export interface StartOptions {
+  quitOpenSession?: boolean;
+}
+
+export type StartResult =
+  { status: 'started'; sessionId: string } | { status: 'conflict'; openSession: Session };
+
+type SessionContent = Pick<Session, 'roomId' | 'planId' | 'planTitle' | 'steps'>;
+
+/** Reports a conflict while another session is open, unless `quitOpenSession` is set. */
+export function startSession(
+  scope: AccountScope,
+  source: SessionSource,
+  { quitOpenSession = false }: StartOptions = {},
+): Promise<StartResult> {
+  return scope.database.write(async (executor) => {
+    const now = scope.services.clock.now();
+    const today = toLocalDate(now);
+
+    const openSession = await findOpenSession(executor);
+    if (openSession !== null) {
+      if (!quitOpenSession) return { status: 'conflict', openSession };
+      await saveTransition(executor, openSession, { type: 'quit' }, now);
+    }
+
+    const content = await prepareContent(executor, source, now);
+    const room = (await listRooms(executor, today)).find(({ id }) => id === content.roomId);
+    const sessionId = randomUUID();
+    await saveSession(
+      executor,
+      {
+        ...content,
+        id: sessionId,
+        outcomes: [],
+        state: 'active',
+        audioMode: getCachedAccount(scope.accountCache.get()).audioDefault,
+        initialHouseState: getHouseState(await findLastCleanedDate(executor, today), today),
+        initialRoomState: getHouseState(room?.lastCleanedOn ?? null, today),
+        activeDurationMs: 0,
+        startedAt: now,
+        lastActionAt: now,
+        endedAt: null,
+        completedOn: null,
+      },
+      now,
+    );
+    await setRemainderOffer(executor, null);
+    return { status: 'started', sessionId };
+  });
+}
+
+/** Copies the content out of `source`. Starting a draft saves it. */
+async function prepareContent(
+  executor: Executor,
+  source: SessionSource,
+  now: number,
+): Promise<SessionContent> {
+  if (source.type === 'remainder') {
+    const session = await findSession(executor, source.sessionId);
+    if (session === null) throw new Error(`Session ${source.sessionId} does not exist`);
+    const { roomId, planId, planTitle, steps, outcomes } = session;
+    return { roomId, planId, planTitle, steps: steps.slice(outcomes.length) };
+  }
+
+  const plan = await findPlan(executor, source.planId);
+  if (plan === null) throw new Error(`Plan ${source.planId} does not exist`);
+  if (plan.isDraft) await saveRecord(executor, 'plan', { ...plan, isDraft: false }, now);
+  return { roomId: plan.roomId, planId: plan.id, planTitle: plan.title, steps: plan.steps };
+}

@@ -1,0 +1,57 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SQLiteBindValue } from 'expo-sqlite';
+
+import { createObservable, type Unsubscribe } from '../services/observable';
+import type { SqliteConnection } from '../services/sqlite';
+import { applyMigrations, MIGRATIONS } from './migrate';
+import { runInTransaction } from './transaction';
+
+export type Executor = SqliteRemoteDatabase;
+
+type Operation<Result> = (executor: Executor) => Promise<Result>;
+
+/** Operations run one at a time, so calling `read` or `write` inside one deadlocks. */
+export interface Database {
+  read: <Result>(operation: Operation<Result>) => Promise<Result>;
+  /** Runs `operation` in a transaction. */
+  write: <Result>(operation: Operation<Result>) => Promise<Result>;
+  /** Calls `listener` after each transaction that changed a row. */
+  subscribe: (listener: () => void) => Unsubscribe;
+  close: () => Promise<void>;
+}
+
+/** Migrates `connection` and takes ownership of it. */
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  try {
+    await connection.execute('PRAGMA journal_mode = WAL');
+    await applyMigrations(connection, MIGRATIONS);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const mutex = new Mutex();
+  const totalChanges = createObservable(await getTotalChanges(connection));
+  const executor = drizzle(async (sql, params: SQLiteBindValue[], method) => {
+    const rows = await connection.query(sql, params);
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+
+  return {
+    read: (operation) => mutex.runExclusive(() => operation(executor)),
+    write: (operation) =>
+      mutex.runExclusive(async () => {
+        const result = await runInTransaction(connection, () => operation(executor));
+        totalChanges.set(await getTotalChanges(connection));
+        return result;
+      }),
+    subscribe: totalChanges.subscribe,
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}
+
+async function getTotalChanges(connection: SqliteConnection): Promise<number> {
+  const rows = await connection.query('SELECT total_changes()', []);
+  return Number(rows[0]?.[0]);
+}

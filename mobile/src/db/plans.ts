@@ -1,0 +1,30 @@
+import { and, count, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+
+import type { Executor } from './database';
+import { plans } from './schema/plans';
+import { sessions } from './schema/sessions';
+
+export type Plan = typeof plans.$inferSelect;
+
+export interface PlanSummary extends Plan {
+  /** Completed sessions of this plan. */
+  timesUsed: number;
+}
+
+/** Returns a room's saved plans and drafts, newest first. */
+export function listRoomPlans(executor: Executor, roomId: string): Promise<PlanSummary[]> {
+  const timesUsed = executor
+    .select({ value: count() })
+    .from(sessions)
+    .where(and(eq(sessions.planId, plans.id), isNotNull(sessions.completedOn)));
+
+  return executor
+    .select({ ...getTableColumns(plans), timesUsed: sql<number>`${timesUsed}` })
+    .from(plans)
+    .where(eq(plans.roomId, roomId))
+    .orderBy(desc(plans.createdAt));
+}
+
+export async function findPlan(executor: Executor, planId: string): Promise<Plan | null> {
+  return (await executor.select().from(plans).where(eq(plans.id, planId)).get()) ?? null;
+}

@@ -1,0 +1,21 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { SheetTextInputComponent } from '../components/ui';
+import type { Clock } from './clock';
+import type { AppLifecycle } from './lifecycle';
+import type { NetworkMonitor } from './network';
+import type { SqliteDriver } from './sqlite';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that the app takes from its device. An entry point builds it. */
+export interface Services {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  network: NetworkMonitor;
+  secureStorage: KeyValueStorage;
+  settingsStorage: KeyValueStorage;
+  sqlite: SqliteDriver;
+  SheetTextInput: SheetTextInputComponent;
+}
