@@ -1,3 +1,6 @@
 export { common } from './common';
+export { dates } from './dates';
 export { dollhouse } from './dollhouse';
+export { errors } from './errors';
+export { sessionStart } from './sessionStart';
 export { tabs } from './tabs';

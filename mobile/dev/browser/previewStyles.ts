@@ -1,0 +1,13 @@
+const PREVIEW_CSS = `
+  /* Focusing a field while its sheet opens would scroll the sheet's container. */
+  [role=dialog] > div { overflow: clip !important }
+  /* react-native-web ignores thumbColor on a switch that is on. */
+  div:has(> input[role=switch]) > div:nth-child(2) { background: #fff !important }
+`;
+
+/** Corrects the places where the browser draws differently from a phone. */
+export function installPreviewStyles(): void {
+  const style = document.createElement('style');
+  style.textContent = PREVIEW_CSS;
+  document.head.append(style);
+}

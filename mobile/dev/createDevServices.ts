@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '../src/services/createDeviceServices';
+import type { Services } from '../src/services/types';
+import { createAdjustableClock } from './adjustableClock';
+import { createBrowserServices } from './browser/createBrowserServices';
+import type { DevSettings } from './devSettings';
+import { createSwitchableNetwork } from './switchableNetwork';
+
+const DEV_API_PORT = 8000;
+
+/** Defaults to the computer that serves the bundle, which a phone on its network can reach. */
+function getApiUrl(): string {
+  const host =
+    Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+  return (
+    (process.env.EXPO_PUBLIC_API_URL) ?? `http://${host}:${DEV_API_PORT}`
+  );
+}
+
+export function createDevServices(settings: DevSettings): Services {
+  const deviceServices = createDeviceServices(getApiUrl());
+  return {
+    ...deviceServices,
+    ...createAdjustableClock(deviceServices, settings),
+    ...createSwitchableNetwork(deviceServices, settings),
+    ...(Platform.OS === 'web' ? createBrowserServices() : {}),
+  };
+}

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+
+import { loadPersistedStore, type PersistedStore } from '../src/db/persistedStore';
+
+const devSettingsSchema = v.object({
+  clockOffsetMs: v.optional(v.number(), 0),
+  isNetworkCut: v.optional(v.boolean(), false),
+});
+
+/** What the dev menu controls. It survives a reload. */
+export type DevSettings = PersistedStore<v.InferOutput<typeof devSettingsSchema>>;
+
+export function loadDevSettings(): Promise<DevSettings> {
+  const defaults = v.parse(devSettingsSchema, {});
+  return loadPersistedStore(AsyncStorage, 'devSettings', devSettingsSchema, defaults);
+}

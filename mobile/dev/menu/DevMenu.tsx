@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Sheet, SwitchRow } from '../../src/components/ui';
+import { useObservable } from '../../src/context/useObservable';
+import { radii, sizes, spacing, useTheme } from '../../src/theme';
+import type { DevSettings } from '../devSettings';
+import { ClockSection } from './ClockSection';
+import { LoginSection } from './LoginSection';
+
+type DevMenuProps = { settings: DevSettings };
+
+/** Opens from a thin handle in the screen's right margin. */
+export function DevMenu({ settings }: DevMenuProps): ReactElement {
+  const { colors } = useTheme();
+  const { isNetworkCut } = useObservable(settings);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Dev menu"
+        hitSlop={{ left: spacing.md }}
+        onPress={() => setIsOpen(true)}
+        style={[styles.handle, { backgroundColor: colors.accentContainer }]}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Dev menu">
+        <SwitchRow
+          title="Cut the network"
+          value={isNetworkCut}
+          onValueChange={(value) =>
+            settings.update((current) => ({ ...current, isNetworkCut: value }))
+          }
+        />
+        <ClockSection settings={settings} />
+        <LoginSection onSignIn={() => setIsOpen(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    position: 'absolute',
+    top: '40%',
+    right: 0,
+    width: spacing.xs,
+    height: sizes.touchTarget,
+    borderTopLeftRadius: radii.thumbnail,
+    borderBottomLeftRadius: radii.thumbnail,
+  },
+});

@@ -1,0 +1,124 @@
+import { Mutex } from 'async-mutex';
+
+import type { AccountScope } from '../accountScope';
+import { eraseAccountData, openAccount, type AccountHandle } from '../actions/accountScope';
+import { expireOpenSession } from '../actions/sessionEvents';
+import { revokeRefreshToken } from '../api/auth';
+import { createApiClient } from '../api/client';
+import type { SignInResult } from '../api/generated';
+import { loadSignedInAccount } from '../db/credentials';
+import { findOpenSession } from '../db/sessions';
+import type { Account } from '../domain/account';
+import { createObservable, type Observable } from '../services/observable';
+import type { Services } from '../services/types';
+import { scheduleJob } from '../sync/scheduler';
+import { BACKGROUND_JOBS } from './backgroundJobs';
+
+export type AuthState =
+  | { status: 'loading' | 'failed' | 'signedOut' }
+  /** `interruptedSessionId` is the session that was active when the app last stopped. */
+  | { status: 'signedIn'; scope: AccountScope; interruptedSessionId: string | null };
+
+export interface AuthController {
+  state: Observable<AuthState>;
+  /** Opens the account that was signed in at the last launch, without any request. */
+  restore: () => Promise<void>;
+  signIn: (result: SignInResult) => Promise<void>;
+  /** Keeps the account's data on the device for its next sign-in. */
+  signOut: () => Promise<void>;
+  /** Signs out of an account that the server has deleted, and erases its data. */
+  eraseAccount: (accountId: string) => Promise<void>;
+  dispose: () => Promise<void>;
+}
+
+export function createAuthController(services: Services): AuthController {
+  const state = createObservable<AuthState>({ status: 'loading' });
+  const mutex = new Mutex();
+  let handle: AccountHandle | null = null;
+
+  async function storeSignedInAccount(account: Account | null): Promise<void> {
+    const store = await loadSignedInAccount(services.settingsStorage);
+    await store.update(() => account);
+  }
+
+  async function openScope(account: Account): Promise<AccountScope> {
+    handle ??= await openAccount(services, account, () => void eraseAccount(account.id));
+    return handle.scope;
+  }
+
+  async function closeScope(): Promise<void> {
+    const closingHandle = handle;
+    handle = null;
+    await closingHandle?.close();
+  }
+
+  async function enterAccount(scope: AccountScope): Promise<void> {
+    await expireOpenSession(scope);
+    const openSession = await scope.database.read(findOpenSession);
+    const interruptedSessionId = openSession?.state === 'active' ? openSession.id : null;
+    state.set({ status: 'signedIn', scope, interruptedSessionId });
+    BACKGROUND_JOBS.forEach((job) => scheduleJob(scope, job));
+  }
+
+  async function leaveAccount(scope: AccountScope): Promise<void> {
+    await storeSignedInAccount(null);
+    state.set({ status: 'signedOut' });
+    await closeScope();
+    const credentials = scope.credentials.get();
+    await scope.credentials.erase();
+    if (credentials !== null) {
+      // Offline, the token is gone from the device and its server row expires unused.
+      revokeRefreshToken(createApiClient(services), credentials.refreshToken).catch(() => {});
+    }
+  }
+
+  function restore(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      try {
+        const account = (await loadSignedInAccount(services.settingsStorage)).get();
+        if (account === null) state.set({ status: 'signedOut' });
+        else await enterAccount(await openScope(account));
+      } catch (error) {
+        console.error(error);
+        state.set({ status: 'failed' });
+      }
+    });
+  }
+
+  function signIn({ account, accessToken, refreshToken }: SignInResult): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (handle !== null && handle.scope.accountId !== account.id) {
+        await leaveAccount(handle.scope);
+      }
+      const scope = await openScope(account);
+      await scope.credentials.update(() => ({ accessToken, refreshToken }));
+      await scope.accountCache.update((cache) => ({ ...cache, serverAccount: account }));
+      await storeSignedInAccount(account);
+      if (state.get().status !== 'signedIn') await enterAccount(scope);
+    });
+  }
+
+  function signOut(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (handle !== null) await leaveAccount(handle.scope);
+    });
+  }
+
+  function eraseAccount(accountId: string): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (handle?.scope.accountId !== accountId) return;
+      const { scope } = handle;
+      await leaveAccount(scope);
+      await eraseAccountData(scope);
+    });
+  }
+
+  return {
+    state,
+    restore,
+    signIn,
+    signOut,
+    eraseAccount,
+    dispose: () => mutex.runExclusive(closeScope),
+  };
+}

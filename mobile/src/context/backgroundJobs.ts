@@ -1,0 +1,9 @@
+import { expireOpenSession } from '../actions/sessionEvents';
+import { accountJob } from '../sync/accountJob';
+import type { BackgroundJob } from '../sync/scheduler';
+
+/** The jobs that run while an account is signed in. */
+export const BACKGROUND_JOBS: BackgroundJob[] = [
+  { requiresServer: false, run: expireOpenSession },
+  accountJob,
+];

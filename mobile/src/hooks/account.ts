@@ -1,0 +1,33 @@
+import { updateAccountSettings, updatePreferences } from '../actions/settings';
+import { useAccountScope } from '../context/AccountProvider';
+import { useObservable } from '../context/useObservable';
+import { getCachedAccount } from '../db/accountCache';
+import type { Preferences } from '../db/preferences';
+import { getQuota, type Account, type AccountPatch, type Quota } from '../domain/account';
+import { useAction } from './useAction';
+import { useToday } from './useToday';
+
+export function useAccount(): Account {
+  return getCachedAccount(useObservable(useAccountScope().accountCache));
+}
+
+export function useQuota(): Quota {
+  return getQuota(useAccount(), useToday());
+}
+
+/** True after the server has refused this device's token. Local features keep working. */
+export function useIsSignInRequired(): boolean {
+  return useObservable(useAccountScope().credentials) === null;
+}
+
+export function usePreferences(): Preferences {
+  return useObservable(useAccountScope().preferences);
+}
+
+export function useUpdatePreferences(): (patch: Partial<Preferences>) => Promise<void> {
+  return useAction(updatePreferences);
+}
+
+export function useUpdateAccountSettings(): (patch: AccountPatch) => Promise<void> {
+  return useAction(updateAccountSettings);
+}

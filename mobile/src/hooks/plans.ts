@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  createPlan,
+  deletePlan,
+  updatePlan,
+  type PlanChanges,
+  type PlanInput,
+} from '../actions/plans';
+import { findPlan, listRoomPlans, type Plan, type PlanSummary } from '../db/plans';
+import { useAction } from './useAction';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function usePlan(planId: string): UseQueryResult<Plan | null> {
+  return useDatabaseQuery(['plan', planId], (executor) => findPlan(executor, planId));
+}
+
+export function useRoomPlans(roomId: string): UseQueryResult<PlanSummary[]> {
+  return useDatabaseQuery(['roomPlans', roomId], (executor) => listRoomPlans(executor, roomId));
+}
+
+export function useCreatePlan(): (input: PlanInput) => Promise<string> {
+  return useAction(createPlan);
+}
+
+export function useUpdatePlan(): (planId: string, changes: PlanChanges) => Promise<void> {
+  return useAction(updatePlan);
+}
+
+export function useDeletePlan(): (planId: string) => Promise<void> {
+  return useAction(deletePlan);
+}

@@ -1,0 +1,66 @@
+import { format, parseISO } from 'date-fns';
+import { daysInWeek, daysInYear } from 'date-fns/constants';
+
+import type { Range } from '../domain/limits';
+import { countDaysSince, type LocalDate } from '../domain/localDate';
+import { getTotalMinutes, type Step } from '../domain/plan';
+import { getTextLength, validateText } from '../domain/text';
+import { translate } from '.';
+
+/** Past this age, a month and day alone could mean either of two years. */
+const MAX_DAYS_WITHOUT_YEAR = daysInYear - 60;
+
+export function joinFacts(...facts: (string | null)[]): string {
+  return facts.filter((fact) => fact !== null).join(', ');
+}
+
+/** "4 steps, 6 min" */
+export function formatStepSummary(steps: Step[]): string {
+  return joinFacts(
+    translate('common.steps', { count: steps.length }),
+    translate('common.minutes', { count: getTotalMinutes(steps) }),
+  );
+}
+
+/** "Feb 1" */
+export function formatDate(date: LocalDate): string {
+  return format(parseISO(date), translate('dates.dayPattern'));
+}
+
+/** "Today", "Yesterday", "Friday", "Dec 28" or "Dec 28, 2025" */
+export function formatPastDay(date: LocalDate, today: LocalDate): string {
+  const dayCount = countDaysSince(date, today);
+  if (dayCount === 0) return translate('dates.today');
+  if (dayCount === 1) return translate('dates.yesterday');
+  if (dayCount < daysInWeek) return format(parseISO(date), translate('dates.weekdayPattern'));
+  if (dayCount < MAX_DAYS_WITHOUT_YEAR) return formatDate(date);
+  return format(parseISO(date), translate('dates.dayWithYearPattern'));
+}
+
+/** "Cleaned today", "Cleaned on Friday" or "Cleaned Jan 2" */
+export function formatLastCleaned(date: LocalDate | null, today: LocalDate): string {
+  if (date === null) return translate('dates.cleanedNever');
+  const dayCount = countDaysSince(date, today);
+  if (dayCount === 0) return translate('dates.cleanedToday');
+  if (dayCount === 1) return translate('dates.cleanedYesterday');
+  const key = dayCount < daysInWeek ? 'dates.cleanedOnWeekday' : 'dates.cleanedOnDate';
+  return translate(key, { day: formatPastDay(date, today) });
+}
+
+/** Returns the message for a text field, or undefined if `text` is valid. */
+export function getTextErrorMessage(
+  text: string,
+  range: Range,
+  emptyMessage: string,
+): string | undefined {
+  switch (validateText(text, range)) {
+    case null:
+      return undefined;
+    case 'empty':
+      return emptyMessage;
+    case 'tooShort':
+      return translate('errors.textTooShort', { min: range.min });
+    case 'tooLong':
+      return translate('errors.textTooLong', { length: getTextLength(text), max: range.max });
+  }
+}

@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { SignInScreen } from '../screens/Auth/SignInScreen';
+import { CelebrationScreen } from '../screens/Celebration/CelebrationScreen';
+import { DescribeChoreScreen } from '../screens/DescribeChore/DescribeChoreScreen';
+import { RegeneratePlanScreen } from '../screens/DescribeChore/RegeneratePlanScreen';
+import { PlanPreviewScreen } from '../screens/PlanPreview/PlanPreviewScreen';
+import { RoomDetailScreen } from '../screens/RoomDetail/RoomDetailScreen';
+import { SessionScreen } from '../screens/Session/SessionScreen';
+import { MainTabs } from './MainTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** No screen is a native modal, because on iOS that would cover every sheet and toast. */
+export function MainStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
+      <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+        <Stack.Screen name="DescribeChore" component={DescribeChoreScreen} />
+        <Stack.Screen name="RegeneratePlan" component={RegeneratePlanScreen} />
+      </Stack.Group>
+      <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+        <Stack.Screen name="Session" component={SessionScreen} />
+        <Stack.Screen name="Celebration" component={CelebrationScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

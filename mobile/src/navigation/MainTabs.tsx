@@ -1,0 +1,58 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+
+import { RoomSheet } from '../components/rooms/RoomSheet';
+import { translate } from '../locales';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { LettersScreen } from '../screens/Letters/LettersScreen';
+import { RoomsScreen } from '../screens/Rooms/RoomsScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { MainTabBar } from './MainTabBar';
+import type { StackScreenProps, TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function MainTabs({ navigation }: StackScreenProps<'Tabs'>): ReactElement {
+  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+
+  function renderTabBar(props: BottomTabBarProps): ReactElement {
+    const isRoomsTab = props.state.routes[props.state.index]?.name === 'Rooms';
+    return (
+      <MainTabBar
+        {...props}
+        addLabel={translate(isRoomsTab ? 'tabs.addRoom' : 'tabs.addChore')}
+        onAddPress={() =>
+          isRoomsTab ? setIsRoomSheetOpen(true) : navigation.navigate('DescribeChore')
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tabs.Screen
+          name="Home"
+          component={HomeScreen}
+          options={{ tabBarAccessibilityLabel: translate('tabs.home') }}
+        />
+        <Tabs.Screen
+          name="Rooms"
+          component={RoomsScreen}
+          options={{ tabBarAccessibilityLabel: translate('tabs.rooms') }}
+        />
+        <Tabs.Screen
+          name="Letters"
+          component={LettersScreen}
+          options={{ tabBarAccessibilityLabel: translate('tabs.letters') }}
+        />
+        <Tabs.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={{ tabBarAccessibilityLabel: translate('tabs.settings') }}
+        />
+      </Tabs.Navigator>
+      <RoomSheet isOpen={isRoomSheetOpen} onClose={() => setIsRoomSheetOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { AxiosError } from 'axios';
+import { TextInput } from 'react-native';
+
+import { openAccount } from '../src/actions/accountScope';
+import type { Account } from '../src/api/generated';
+import { loadSignedInAccount } from '../src/db/credentials';
+import { systemClock } from '../src/services/clock';
+import { createObservable } from '../src/services/observable';
+import type { Services } from '../src/services/types';
+import { createAccountFixture } from './factories';
+import { FakeServer } from './fakes/FakeServer';
+import { createMemorySqliteDriver } from './fakes/sqlite';
+import { createMemoryStorage } from './fakes/storage';
+
+/** A Wednesday in ISO week 2027-W02, in the local time zone. */
+const DEFAULT_TIME = '2027-01-13T10:00';
+
+export interface TestDeviceOptions {
+  /** A local time such as `2027-01-04T10:00`. */
+  now?: string;
+  account?: Partial<Account>;
+}
+
+const cleanups: (() => Promise<void>)[] = [];
+
+afterEach(async () => {
+  await Promise.all(cleanups.splice(0).map((cleanup) => cleanup()));
+});
+
+/** A phone with real SQLite, a clock that stands still, and a fake server. */
+export class TestDevice {
+  readonly server: FakeServer;
+  readonly services;
+  readonly isOnline = createObservable(true);
+  readonly isForeground = createObservable(true);
+  private nowMs: number;
+
+  constructor({ now = DEFAULT_TIME, account }: TestDeviceOptions = {}) {
+    this.nowMs = new Date(now).getTime();
+    this.server = new FakeServer(createAccountFixture(account));
+    this.services = {
+      apiUrl: 'https://api.example.com',
+      httpAdapter: (config) =>
+        this.isOnline.get()
+          ? this.server.adapter(config)
+          : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
+      clock: { ...systemClock, now: () => this.nowMs },
+      lifecycle: { isForeground: this.isForeground },
+      network: { isOnline: this.isOnline },
+      secureStorage: createMemoryStorage(),
+      settingsStorage: createMemoryStorage(),
+      sqlite: createMemorySqliteDriver(),
+      SheetTextInput: TextInput,
+    } satisfies Services;
+  }
+
+  /** `time` is a local time such as `2027-01-04T10:00`. */
+  setTime(time: string) {
+    this.nowMs = new Date(time).getTime();
+  }
+
+  advanceTime(durationMs: number) {
+    this.nowMs += durationMs;
+  }
+
+  /** Stores the server's account as signed in, and opens it without background jobs. */
+  async signIn(onAccountDeleted = () => {}) {
+    const { account, ...credentials } = this.server.createSignInResult();
+    await (await loadSignedInAccount(this.services.settingsStorage)).update(() => account);
+    const { scope, close } = await openAccount(this.services, account, onAccountDeleted);
+    await scope.credentials.update(() => credentials);
+    cleanups.push(close);
+    return scope;
+  }
+}
+
+/** For tests of actions, repositories and jobs, which need no screen. */
+export async function createSignedInDevice(options?: TestDeviceOptions) {
+  const device = new TestDevice(options);
+  return { device, scope: await device.signIn(), server: device.server };
+}
