@@ -16,7 +16,6 @@ from common.client_ip import get_client_ip
 from common.errors import ErrorCode
 from common.requests import validate_body
 from common.schema import AUTHENTICATION_ERRORS, BODY_ERRORS, describe_errors
-from common.tasks import ORPHANED_FILE_RETENTION
 from plan_generation.quota import RESULT_LIFETIME
 from support.reports import send_plan_report
 from support.serializers import PlanReportSerializer
@@ -67,7 +66,6 @@ def render_page(request: HttpRequest, slug: str) -> HttpResponse:
         "pro_plan_limit": PRO_MONTHLY_PLAN_LIMIT,
         "code_lifetime_minutes": CODE_LIFETIME_MINUTES,
         "plan_retention_days": RESULT_LIFETIME.days,
-        "orphan_retention_days": ORPHANED_FILE_RETENTION.days,
         "photo_storage_limit_bytes": settings.PHOTO_STORAGE_LIMIT_BYTES,
     }
     response = render(request, f"support/{slug}.html", context)
