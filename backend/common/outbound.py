@@ -2,9 +2,9 @@
 
 import asyncio
 import threading
-from collections.abc import Coroutine
+from collections.abc import Awaitable
 from functools import cache
-from typing import Any, TypeVar
+from typing import TypeVar
 
 from django.db import connection
 
@@ -13,12 +13,12 @@ Result = TypeVar("Result")
 _event_loop_lock = threading.Lock()
 
 
-def run_with_timeout(coroutine: Coroutine[Any, Any, Result], *, timeout_seconds: float) -> Result:
-    """Block until `coroutine` ends; cancel it and raise TimeoutError after `timeout_seconds`.
+def run_with_timeout(awaitable: Awaitable[Result], *, timeout_seconds: float) -> Result:
+    """Block until `awaitable` ends; cancel it and raise TimeoutError after `timeout_seconds`.
 
     An HTTP client's own timeout applies to each read, so it does not bound a slow response.
     """
-    task = asyncio.wait_for(coroutine, timeout_seconds)
+    task = asyncio.wait_for(awaitable, timeout_seconds)
     with _event_loop_lock:
         event_loop = _get_event_loop()
     return asyncio.run_coroutine_threadsafe(task, event_loop).result()
