@@ -13,10 +13,10 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-const createProject = (platform) => ({
+const createProject = (platform, testPattern) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['**/*.test.ts?(x)'],
+  testMatch: [testPattern],
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/test/bottomSheetMock.tsx' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
@@ -24,6 +24,7 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  // Tests that render run on both platforms; the others do not depend on one.
+  projects: [createProject('ios', '**/*.test.ts?(x)'), createProject('android', '**/*.test.tsx')],
   testTimeout: 60_000,
 };
