@@ -13,6 +13,8 @@ export async function createPlan(scope: AccountScope, input: PlanInput): Promise
   const now = scope.services.clock.now();
   const content = parsePlanContent(input);
   const plan = {
+    starterId: null,
+    recurrenceDays: null,
     ...input,
     ...content,
     id: randomUUID(),

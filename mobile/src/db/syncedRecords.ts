@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Executor } from './database';
+import { checkIns } from './schema/checkIns';
 import { outbox } from './schema/outbox';
 import { plans } from './schema/plans';
 import { rooms } from './schema/rooms';
@@ -12,6 +13,7 @@ const SYNCED_TABLES = {
   plan: plans,
   session: sessions,
   cleanedDate: cleanedDates,
+  checkIn: checkIns,
 };
 
 export type RecordKind = keyof typeof SYNCED_TABLES;

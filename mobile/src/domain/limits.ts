@@ -10,6 +10,7 @@ export const LIMITS = {
   planTitle: { min: 1, max: 60 },
   stepText: { min: 1, max: 200 },
   stepMinutes: { min: 1, max: 60 },
+  checkInNote: { min: 0, max: 280 },
   stepCount: { min: 1, max: 15 },
 } as const satisfies Record<string, Range>;
 

@@ -15,6 +15,10 @@ export const plans = sqliteTable(
     sourcePrompt: text('source_prompt').notNull(),
     steps: text('steps', { mode: 'json' }).$type<Step[]>().notNull(),
     origin: text('origin').$type<PlanOrigin>().notNull(),
+    /** The catalog entry that this plan was copied from. */
+    starterId: text('starter_id'),
+    /** The repeat interval, counted from the last completion. */
+    recurrenceDays: integer('recurrence_days'),
     isDraft: integer('is_draft', { mode: 'boolean' }).notNull(),
     createdAt: integer('created_at').notNull(),
     updatedAt: integer('updated_at').notNull(),
