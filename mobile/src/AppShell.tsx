@@ -31,7 +31,7 @@ type AppShellProps = { overlay: ReactNode };
 
 /** Holds the splash screen until fonts and account are loaded, then shows the themed navigator. */
 export function AppShell({ overlay }: AppShellProps): ReactElement | null {
-  const { SheetTextInput } = useServices();
+  const { SheetTextInput, setNativeColorScheme } = useServices();
   const appearance = useAppearance();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = useAuthState().status !== 'loading' && (areFontsLoaded || fontError !== null);
@@ -41,6 +41,10 @@ export function AppShell({ overlay }: AppShellProps): ReactElement | null {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+
+  useEffect(() => {
+    setNativeColorScheme(appearance);
+  }, [appearance, setNativeColorScheme]);
 
   if (!isReady) return null;
   return (

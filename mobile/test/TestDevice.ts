@@ -8,6 +8,7 @@ import { systemClock } from '../src/services/clock';
 import { createObservable } from '../src/services/observable';
 import type { Services } from '../src/services/types';
 import { createAccountFixture } from './factories';
+import { createFakeAppleSignIn } from './fakes/appleSignIn';
 import { FakeServer } from './fakes/FakeServer';
 import { createMemorySqliteDriver } from './fakes/sqlite';
 import { createMemoryStorage } from './fakes/storage';
@@ -44,6 +45,10 @@ export class TestDevice {
         this.isOnline.get()
           ? this.server.adapter(config)
           : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
+      appVersion: '1.2.3',
+      appleSignIn: createFakeAppleSignIn(),
+      openBrowser: jest.fn(async (_url: string) => {}),
+      setNativeColorScheme: jest.fn(),
       clock: { ...systemClock, now: () => this.nowMs },
       lifecycle: { isForeground: this.isForeground },
       network: { isOnline: this.isOnline },

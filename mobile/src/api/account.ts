@@ -12,3 +12,7 @@ export async function patchAccount(
 ): Promise<Account> {
   return (await client.patch<Account>('/account', patch)).data;
 }
+
+export async function deleteAccount(client: AxiosInstance): Promise<void> {
+  await client.delete('/account');
+}

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import type { AccessToken, SignInResult, VerifyEmailRequest } from './generated';
+import type { AccessToken, AppleSignInRequest, SignInResult, VerifyEmailRequest } from './generated';
 
 export async function requestEmailCode(client: AxiosInstance, email: string): Promise<void> {
   await client.post('/auth/email/request', { email });
@@ -11,6 +11,13 @@ export async function verifyEmailCode(
   body: VerifyEmailRequest,
 ): Promise<SignInResult> {
   return (await client.post<SignInResult>('/auth/email/verify', body)).data;
+}
+
+export async function verifyAppleCredential(
+  client: AxiosInstance,
+  body: AppleSignInRequest,
+): Promise<SignInResult> {
+  return (await client.post<SignInResult>('/auth/apple', body)).data;
 }
 
 export async function refreshAccessToken(

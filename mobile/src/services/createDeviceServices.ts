@@ -1,8 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
+import appConfig from '../../app.json';
+import { nativeAppleSignIn } from './appleSignIn';
 import { systemClock } from './clock';
+import { setNativeColorScheme } from './colorScheme';
 import { createAppLifecycle } from './lifecycle';
 import { createNetworkMonitor } from './network';
 import { expoSqliteDriver } from './sqlite';
@@ -13,6 +18,10 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     httpAdapter: getAdapter('xhr'),
+    appVersion: appConfig.expo.version,
+    appleSignIn: Platform.OS === 'ios' ? nativeAppleSignIn : null,
+    openBrowser: openBrowserAsync,
+    setNativeColorScheme,
     clock: systemClock,
     lifecycle: createAppLifecycle(),
     network: createNetworkMonitor(),

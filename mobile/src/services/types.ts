@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { SheetTextInputComponent } from '../components/ui';
+import type { Appearance } from '../theme';
+import type { AppleSignInService } from './appleSignIn';
 import type { Clock } from './clock';
 import type { AppLifecycle } from './lifecycle';
 import type { NetworkMonitor } from './network';
@@ -11,6 +13,11 @@ import type { KeyValueStorage } from './storage';
 export interface Services {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  appVersion: string;
+  /** Null on Android. */
+  appleSignIn: AppleSignInService | null;
+  openBrowser: (url: string) => Promise<unknown>;
+  setNativeColorScheme: (appearance: Appearance) => void;
   clock: Clock;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;

@@ -1,0 +1,44 @@
+export const settings = {
+  title: 'Settings',
+
+  signedIn: 'Signed in',
+  appleAccount: 'Your Apple account',
+  quotaTitle: 'Plans used this month',
+  quotaValue: '%{usedCount} of %{limit}',
+  quotaReset: 'Resets %{date}',
+
+  audioTitle: 'Sound while you clean',
+  audioModes: { voice: 'Voice', ambient: 'Ambient', off: 'Off' },
+  audioHints: {
+    voice: 'Tuft reads each step aloud.',
+    ambient: 'Soft background sound that mixes with your own audio.',
+    off: 'Sessions start in silence.',
+  },
+
+  appearanceTitle: 'Appearance',
+  appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+
+  aiTitle: 'AI',
+  aiConsent: 'Let AI write my plans',
+  aiConsentHint: 'Your chore text and room name go to an AI model. Photos and check-ins never do.',
+
+  aboutTitle: 'About',
+  pages: { help: 'Help', privacy: 'Privacy', terms: 'Terms' },
+  version: 'Version',
+
+  accountTitle: 'Account',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your rooms, plans and progress will be here when you sign in again.',
+  staySignedIn: 'Stay signed in',
+
+  deleteAccount: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage:
+    'This erases your rooms, plans, history, streak, check-ins, letters and photos, from this phone and from our server. It can’t be undone.',
+  deleteSubscription:
+    'If you pay for Pro, cancel it in the App Store or Google Play first. Deleting your account doesn’t stop the billing.',
+  deleteConfirm: 'Delete everything',
+  deleteCancel: 'Keep my account',
+  deleteFailed: 'Nothing on this phone was deleted. %{reason}',
+};
