@@ -25,6 +25,7 @@ export const auth = {
   codeIncomplete: 'Type all six digits.',
   codeInvalid: 'That code is wrong or has expired. Try again, or get a new one.',
   signIn: 'Sign in',
+  signingIn: 'Signing in',
   resend: 'Send a new one',
   resendCountdown: 'Send a new one in %{seconds}s',
   resent: 'A new code is on its way. Use the latest one.',
