@@ -5,10 +5,10 @@ import { findPlan, type Plan } from '../db/plans';
 import { deleteRecord, saveRecord } from '../db/syncedRecords';
 import { parsePlanContent, type PlanContent } from '../domain/plan';
 
-export type PlanInput = PlanContent & Pick<Plan, 'roomId' | 'origin'>;
+export type PlanInput = PlanContent & Pick<Plan, 'roomId' | 'origin'> & { isDraft?: boolean };
 export type PlanChanges = Partial<Pick<Plan, 'title' | 'steps' | 'isDraft'>>;
 
-/** Stores a saved plan and returns its id. */
+/** Stores a plan, saved unless `isDraft` is set, and returns its id. */
 export async function createPlan(scope: AccountScope, input: PlanInput): Promise<string> {
   const now = scope.services.clock.now();
   const content = parsePlanContent(input);
@@ -19,7 +19,7 @@ export async function createPlan(scope: AccountScope, input: PlanInput): Promise
     ...content,
     id: randomUUID(),
     sourcePrompt: content.title,
-    isDraft: false,
+    isDraft: input.isDraft ?? false,
     createdAt: now,
   };
   await scope.database.write((executor) => saveRecord(executor, 'plan', plan, now));

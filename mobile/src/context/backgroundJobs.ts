@@ -1,9 +1,11 @@
 import { expireOpenSession } from '../actions/sessionEvents';
 import { accountJob } from '../sync/accountJob';
+import { generationJob } from '../sync/generationJob';
 import type { BackgroundJob } from '../sync/scheduler';
 
 /** The jobs that run while an account is signed in. */
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   { requiresServer: false, run: expireOpenSession },
   accountJob,
+  generationJob,
 ];

@@ -11,6 +11,7 @@ export const LIMITS = {
   stepText: { min: 1, max: 200 },
   stepMinutes: { min: 1, max: 60 },
   checkInNote: { min: 0, max: 280 },
+  reportComment: { min: 0, max: 1000 },
   stepCount: { min: 1, max: 15 },
 } as const satisfies Record<string, Range>;
 

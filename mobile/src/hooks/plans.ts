@@ -7,7 +7,10 @@ import {
   type PlanChanges,
   type PlanInput,
 } from '../actions/plans';
+import { editPlanSteps } from '../actions/planSteps';
+import { reportPlan, type PlanReport } from '../actions/reportPlan';
 import { findPlan, listRoomPlans, type Plan, type PlanSummary } from '../db/plans';
+import type { StepEdit } from '../domain/stepEdits';
 import { useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -25,6 +28,14 @@ export function useCreatePlan(): (input: PlanInput) => Promise<string> {
 
 export function useUpdatePlan(): (planId: string, changes: PlanChanges) => Promise<void> {
   return useAction(updatePlan);
+}
+
+export function useEditPlanSteps(): (planId: string, edit: StepEdit) => Promise<void> {
+  return useAction(editPlanSteps);
+}
+
+export function useReportPlan(): (plan: Plan, report: PlanReport) => Promise<void> {
+  return useAction(reportPlan);
 }
 
 export function useDeletePlan(): (planId: string) => Promise<void> {

@@ -2,6 +2,7 @@ import type { InitialState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { FailureScreen } from '../components/FailureScreen';
+import { LateGenerationToast } from '../components/generation/LateGenerationToast';
 import { SessionLauncherProvider } from '../components/session/SessionLauncherProvider';
 import { AccountProvider } from '../context/AccountProvider';
 import { useAuthController, useAuthState } from '../context/AuthProvider';
@@ -50,6 +51,7 @@ export function RootNavigator({
           <ThemedNavigationContainer initialState={initialState}>
             <SessionLauncherProvider>
               <MainStack />
+              <LateGenerationToast />
               {overlay}
             </SessionLauncherProvider>
           </ThemedNavigationContainer>

@@ -3,6 +3,8 @@ export { common } from './common';
 export { dates } from './dates';
 export { dollhouse } from './dollhouse';
 export { errors } from './errors';
+export { generation } from './generation';
+export { planPreview } from './planPreview';
 export { sessionStart } from './sessionStart';
 export { settings } from './settings';
 export { tabs } from './tabs';
