@@ -1,0 +1,120 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { ROOM_TYPES, type RoomType } from '../../domain/roomType';
+import { translate } from '../../locales';
+import { motion, radii, spacing, useTheme } from '../../theme';
+import { RoomImage } from '../dollhouse';
+import { IconButton, Text, Touchable } from '../ui';
+import { getRoomTypeName } from './RoomSuggestions';
+
+type RoomTypeCarouselProps = { value: RoomType; onChange: (type: RoomType) => void };
+
+const ITEM_WIDTH = 136;
+const LAST_INDEX = ROOM_TYPES.length - 1;
+const PAN_THRESHOLD = 10;
+/** How far a flick carries, as seconds of travel at its release velocity. */
+const FLICK_SECONDS = 0.15;
+
+export function RoomTypeCarousel({ value, onChange }: RoomTypeCarouselProps): ReactElement {
+  const { colors } = useTheme();
+  const selectedIndex = ROOM_TYPES.indexOf(value);
+  const position = useSharedValue(selectedIndex);
+  useEffect(
+    () => position.set(withSpring(selectedIndex, motion.spring)),
+    [position, selectedIndex],
+  );
+
+  function selectIndex(index: number): void {
+    const type = ROOM_TYPES[index];
+    if (type) onChange(type);
+  }
+
+  const panGesture = usePanGesture({
+    activeOffsetX: [-PAN_THRESHOLD, PAN_THRESHOLD],
+    failOffsetY: [-PAN_THRESHOLD, PAN_THRESHOLD],
+    onUpdate: ({ changeX }) => {
+      'worklet';
+      position.set(clamp(position.get() - changeX / ITEM_WIDTH, 0, LAST_INDEX));
+    },
+    onDeactivate: ({ velocityX }) => {
+      'worklet';
+      const projectedPosition = position.get() - (velocityX * FLICK_SECONDS) / ITEM_WIDTH;
+      const index = clamp(Math.round(projectedPosition), 0, LAST_INDEX);
+      position.set(withSpring(index, motion.spring));
+      scheduleOnRN(selectIndex, index);
+    },
+  });
+  const trackStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (LAST_INDEX / 2 - position.get()) * ITEM_WIDTH }],
+  }));
+
+  return (
+    <View>
+      <GestureDetector gesture={panGesture}>
+        <View style={styles.viewport}>
+          <Animated.View
+            role="radiogroup"
+            aria-label={translate('rooms.pictureLabel')}
+            style={[styles.track, trackStyle]}
+          >
+            {ROOM_TYPES.map((type) => (
+              <Touchable
+                key={type}
+                role="radio"
+                aria-label={translate('rooms.pictureOption', { name: getRoomTypeName(type) })}
+                aria-checked={type === value}
+                onPress={() => onChange(type)}
+                style={[styles.item, type === value && { borderColor: colors.accent }]}
+              >
+                <RoomImage icon={type} state={1} style={styles.image} />
+              </Touchable>
+            ))}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={styles.controls}>
+        <IconButton
+          variant="plain"
+          icon="chevron-back"
+          label={translate('rooms.previousPicture')}
+          isDisabled={selectedIndex === 0}
+          onPress={() => selectIndex(selectedIndex - 1)}
+        />
+        <Text aria-live="polite" variant="buttonSmall" align="center" style={styles.caption}>
+          {getRoomTypeName(value)}
+        </Text>
+        <IconButton
+          variant="plain"
+          icon="chevron-forward"
+          label={translate('rooms.nextPicture')}
+          isDisabled={selectedIndex === LAST_INDEX}
+          onPress={() => selectIndex(selectedIndex + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { alignItems: 'center', overflow: 'hidden', marginHorizontal: -spacing.screenInset },
+  track: { flexDirection: 'row', width: ITEM_WIDTH * ROOM_TYPES.length },
+  item: {
+    width: ITEM_WIDTH,
+    padding: 3,
+    borderWidth: 3,
+    borderColor: 'transparent',
+    borderRadius: radii.card,
+  },
+  image: { width: '100%', borderRadius: radii.field, pointerEvents: 'none' },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  caption: { minWidth: ITEM_WIDTH, flexShrink: 1 },
+});

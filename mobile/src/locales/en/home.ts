@@ -1,0 +1,23 @@
+export const home = {
+  noRoomsSubtitle: 'Your home starts here',
+  welcomeBack: 'Welcome back. Tuft is glad you’re here',
+  stateSubtitles: {
+    1: 'You did this. Enjoy it',
+    2: 'Still glowing from last time',
+    3: 'Any small thing counts',
+    4: 'One small thing will brighten it',
+    5: 'Two minutes will make it sparkle',
+  },
+  weeks: { one: '1 week', other: '%{count} weeks' },
+  bestStreak: 'Best: %{weeks}',
+  streakLabel: 'Weekly streak, %{streak}',
+  firstRoomPrompt: 'Let’s add your first room',
+  describeChore: 'What needs cleaning?',
+  resumeTitle: 'Pick up where you left off',
+  resumeStep: 'step %{stepNumber} of %{stepCount}',
+  resume: 'Resume',
+  remainderTitle: 'Finish the rest?',
+  remainingSteps: { one: '1 step to go', other: '%{count} steps to go' },
+  remainderStart: 'Start the rest of %{title}',
+  remainderDismiss: 'No thanks',
+};
