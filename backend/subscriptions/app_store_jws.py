@@ -35,7 +35,7 @@ def verify_jws(token: str, *, root_certificate: x509.Certificate) -> dict[str, A
         unverified = jwt.decode_complete(token, options={"verify_signature": False})
         signed_at = SignedPayload.model_validate(unverified["payload"]).signed_date
         public_key = _verify_chain(unverified["header"].get("x5c"), root_certificate, signed_at)
-        return jwt.decode(token, public_key, algorithms=["ES256"])
+        return jwt.decode(token, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
     except (
         ValueError,
         TypeError,

@@ -13,8 +13,8 @@ def require_pro(user: User) -> None:
 def recalculate_entitlements(user_ids: list[UUID | None]) -> None:
     """Derive each user's pro_expires_at from their subscriptions. Requires a transaction."""
     # One lock order for all transactions prevents deadlocks.
-    users = User.objects.select_for_update(no_key=True).filter(id__in=user_ids).order_by("id")
-    for user in users:
+    users = User.objects.select_for_update(no_key=True).order_by("id")
+    for user in users.filter(id__in=list(filter(None, user_ids))):
         expiries = (subscription.access_expires_at for subscription in user.subscriptions.all())
         set_pro_expires_at(user=user, expires_at=max(filter(None, expiries), default=None))
 

@@ -1,4 +1,4 @@
-"""A loopback stand-in for an OpenAI-compatible chat completions endpoint."""
+"""A loopback stand-in for an OpenAI-compatible chat completions or speech endpoint."""
 
 import json
 import threading
@@ -11,6 +11,7 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 class Reply:
     body: bytes = b"{}"
     status: int = 200
+    content_type: str = "application/json"
     byte_interval_seconds: float = 0
     # The reply is withheld until this event is set.
     release: threading.Event | None = None
@@ -36,7 +37,7 @@ class ModelRequestHandler(BaseHTTPRequestHandler):
             reply.release.wait(timeout=30)
         with suppress(ConnectionError):
             self.send_response(reply.status)
-            self.send_header("Content-Type", "application/json")
+            self.send_header("Content-Type", reply.content_type)
             self.send_header("Content-Length", str(len(reply.body)))
             self.end_headers()
             for index in range(len(reply.body)):
