@@ -10,6 +10,7 @@ def seed_accounts() -> None:
     """Create the seeded accounts, and reset the quota and entitlement of existing ones."""
     for login in SEEDED_LOGINS:
         user, _ = User.objects.get_or_create(email=login.email)
+        user.subscriptions.all().delete()
         user.advance_quota_month()
         user.ai_plan_count = login.ai_plan_count
         user.pro_expires_at = timezone.now() + timedelta(days=365) if login.is_pro else None
