@@ -129,7 +129,8 @@ def _sign_client_secret() -> str:
         "iat": now,
         "exp": now + CLIENT_SECRET_LIFETIME,
     }
-    return jwt.encode(claims, settings.APPLE_PRIVATE_KEY, "ES256", {"kid": settings.APPLE_KEY_ID})
+    key = jwt.Key.load(settings.APPLE_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, "ES256", {"kid": settings.APPLE_KEY_ID})
 
 
 def _create_unavailable_error(detail: str) -> ApiError:

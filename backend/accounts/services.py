@@ -38,14 +38,14 @@ def sign_in_with_apple(
         identity_token=identity_token, authorization_code=authorization_code, nonce=nonce
     )
     refund_rate_limits(limits)
+    defaults: dict[str, Any] = {"refresh_token": grant.refresh_token}
+    # A callable runs only for a new subject, and rolls back if a concurrent insert wins.
+    create_defaults = {
+        **defaults,
+        "user": lambda: _get_or_create_user(grant.verified_email, timezone),
+    }
     identity, _ = AppleIdentity.objects.update_or_create(
-        subject=grant.subject,
-        defaults={"refresh_token": grant.refresh_token},
-        create_defaults={
-            "refresh_token": grant.refresh_token,
-            # A callable runs only for a new subject, and rolls back if a concurrent insert wins.
-            "user": lambda: _get_or_create_user(grant.verified_email, timezone),
-        },
+        defaults, create_defaults, subject=grant.subject
     )
     return _complete_sign_in(identity.user, timezone)
 

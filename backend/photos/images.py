@@ -21,7 +21,7 @@ MAX_THUMBNAIL_EDGE = 400
 JPEG_QUALITY = 85
 
 # Pillow's decoders report malformed data with any of these.
-DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, struct.error)
+DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, IndexError, TypeError, struct.error)
 
 # ImageOps.exif_transpose also serializes the EXIF block again, which fails on malformed tags.
 TRANSPOSE_BY_ORIENTATION = {
@@ -55,9 +55,8 @@ def normalize_image(file: IO[bytes]) -> NormalizedImage:
         raise ApiError(ErrorCode.TOO_MANY_PIXELS) from error
     except DECODE_ERRORS as error:
         raise ApiError(ErrorCode.INVALID_IMAGE) from error
-    full = _encode_jpeg(image)
-    image.thumbnail((MAX_THUMBNAIL_EDGE, MAX_THUMBNAIL_EDGE))
-    return NormalizedImage(full=full, thumbnail=_encode_jpeg(image))
+    thumbnail = _scale_down(image, MAX_THUMBNAIL_EDGE)
+    return NormalizedImage(full=_encode_jpeg(image), thumbnail=_encode_jpeg(thumbnail))
 
 
 def _check_dimensions(image: Image.Image) -> None:
@@ -66,10 +65,9 @@ def _check_dimensions(image: Image.Image) -> None:
 
 
 def _decode_image(source: Image.Image) -> Image.Image:
-    image = _convert_to_resizable_mode(source)
-    # For a JPEG that is not loaded yet, thumbnail also decodes at a reduced scale.
-    image.thumbnail((MAX_STORED_EDGE, MAX_STORED_EDGE))
-    image.load()
+    # A JPEG then decodes at a reduced scale.
+    source.draft(None, (MAX_STORED_EDGE, MAX_STORED_EDGE))
+    image = _scale_down(_convert_to_resizable_mode(source), MAX_STORED_EDGE)
     transpose = _get_transpose(source)
     image = _convert_to_srgb(_flatten_alpha(image), source.info.get("icc_profile"))
     return image if transpose is None else image.transpose(transpose)
@@ -82,6 +80,13 @@ def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
     if image.mode in ("RGB", "L", "CMYK") and not image.has_transparency_data:
         return image
     return image if image.mode == "RGBA" else image.convert("RGBA")
+
+
+def _scale_down(image: Image.Image, max_edge: int) -> Image.Image:
+    scale = min(1, max_edge / max(image.size))
+    # Image.thumbnail can round the short edge of a narrow image to 0.
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def _get_transpose(image: Image.Image) -> Image.Transpose | None:
