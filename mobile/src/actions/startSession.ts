@@ -57,6 +57,7 @@ export function startSession(
         ...content,
         id: sessionId,
         outcomes: [],
+        substepOutcomes: null,
         state: 'active',
         audioMode: getCachedAccount(scope.accountCache.get()).audioDefault,
         initialHouseState: getHouseState(await findLastCleanedDate(executor, today), today),

@@ -7,6 +7,7 @@ import { loadPersistedStore, type PersistedStore } from './persistedStore';
 const preferencesSchema = v.object({
   appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
   hasAiConsent: v.optional(v.boolean(), false),
+  isStepTimerEnabled: v.optional(v.boolean(), false),
 });
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;

@@ -10,15 +10,27 @@ export interface SessionProgress {
   steps: Step[];
   /** One entry for each step already passed, so its length is the current step's index. */
   outcomes: StepOutcome[];
+  /** The same for the current step's substeps. Null unless that step is expanded. */
+  substepOutcomes: StepOutcome[] | null;
   activeDurationMs: number;
   lastActionAt: number;
   endedAt: number | null;
 }
 
-/** Step events name their `stepIndex`, so a repeated event has no effect. */
+/** Without `substepIndex`, the event applies to the whole step. */
+interface StepEvent {
+  type: 'done' | 'skip' | 'undo';
+  stepIndex: number;
+  substepIndex?: number;
+}
+
+/** Step events name their position, so a repeated event has no effect. */
 export type SessionEvent =
-  | { type: 'done' | 'skip' | 'undo'; stepIndex: number }
+  | StepEvent
+  | { type: 'expand' | 'collapse'; stepIndex: number }
   | { type: 'pause' | 'resume' | 'skipRemaining' | 'quit' | 'expire' };
+
+const OUTCOMES = { done: 'done', skip: 'skipped' } as const;
 
 const INACTIVITY_TIMEOUT_MS = 12 * millisecondsInHour;
 
@@ -44,34 +56,42 @@ export function reduceSession<Session extends SessionProgress>(
 
   if (event.type === 'expire') {
     const isExpired = now - session.lastActionAt >= INACTIVITY_TIMEOUT_MS;
-    return isExpired ? { ...session, state: 'abandoned', endedAt: now } : session;
+    return isExpired
+      ? { ...session, state: 'abandoned', substepOutcomes: null, endedAt: now }
+      : session;
   }
 
   const changes = getChanges(session, event);
   if (changes === null) return session;
 
-  const { state = session.state } = changes;
+  const hasEnded = changes.state === 'completed' || changes.state === 'abandoned';
   return {
     ...session,
     ...changes,
+    ...(hasEnded && { substepOutcomes: null, endedAt: now }),
     activeDurationMs: session.activeDurationMs + getActiveInterval(session, now),
     lastActionAt: now,
-    endedAt: state === 'completed' || state === 'abandoned' ? now : null,
   };
 }
 
-type Changes = Partial<Pick<SessionProgress, 'state' | 'outcomes'>>;
+type Changes = Partial<Pick<SessionProgress, 'state' | 'outcomes' | 'substepOutcomes'>>;
 
 function getChanges(session: SessionProgress, event: SessionEvent): Changes | null {
-  const { state, steps, outcomes } = session;
+  const { state, steps, outcomes, substepOutcomes } = session;
   switch (event.type) {
     case 'done':
     case 'skip':
-      if (state !== 'active' || event.stepIndex !== outcomes.length) return null;
-      return appendOutcomes(session, [event.type === 'done' ? 'done' : 'skipped']);
     case 'undo':
-      if (outcomes.length === 0 || event.stepIndex !== outcomes.length - 1) return null;
-      return { outcomes: outcomes.slice(0, -1) };
+      if (event.type !== 'undo' && state !== 'active') return null;
+      return event.substepIndex === undefined
+        ? getStepChanges(session, event)
+        : getSubstepChanges(session, event);
+    case 'expand':
+      if (event.stepIndex !== outcomes.length || substepOutcomes !== null) return null;
+      return { substepOutcomes: [] };
+    case 'collapse':
+      if (event.stepIndex !== outcomes.length || substepOutcomes === null) return null;
+      return { substepOutcomes: null };
     case 'skipRemaining':
       return appendOutcomes(
         session,
@@ -87,9 +107,35 @@ function getChanges(session: SessionProgress, event: SessionEvent): Changes | nu
   }
 }
 
+function getStepChanges(session: SessionProgress, { type, stepIndex }: StepEvent): Changes | null {
+  const { outcomes } = session;
+  if (type === 'undo') {
+    if (outcomes.length === 0 || stepIndex !== outcomes.length - 1) return null;
+    return { outcomes: outcomes.slice(0, -1), substepOutcomes: null };
+  }
+  return stepIndex === outcomes.length ? appendOutcomes(session, [OUTCOMES[type]]) : null;
+}
+
+/** After its last substep, a step counts as done if any substep was done. */
+function getSubstepChanges(session: SessionProgress, event: StepEvent): Changes | null {
+  const { steps, outcomes, substepOutcomes } = session;
+  const substeps = steps[event.stepIndex]?.substeps;
+  if (event.stepIndex !== outcomes.length || substepOutcomes === null || !substeps) return null;
+
+  if (event.type === 'undo') {
+    const isLatest =
+      substepOutcomes.length > 0 && event.substepIndex === substepOutcomes.length - 1;
+    return isLatest ? { substepOutcomes: substepOutcomes.slice(0, -1) } : null;
+  }
+  if (event.substepIndex !== substepOutcomes.length) return null;
+  const nextOutcomes = [...substepOutcomes, OUTCOMES[event.type]];
+  if (nextOutcomes.length < substeps.length) return { substepOutcomes: nextOutcomes };
+  return appendOutcomes(session, [nextOutcomes.includes('done') ? 'done' : 'skipped']);
+}
+
 function appendOutcomes(session: SessionProgress, newOutcomes: StepOutcome[]): Changes {
   const outcomes = [...session.outcomes, ...newOutcomes];
-  if (outcomes.length < session.steps.length) return { outcomes };
+  if (outcomes.length < session.steps.length) return { outcomes, substepOutcomes: null };
   return { outcomes, state: outcomes.includes('done') ? 'completed' : 'abandoned' };
 }
 

@@ -18,6 +18,7 @@ export const sessions = sqliteTable(
     planTitle: text('plan_title').notNull(),
     steps: text('steps', { mode: 'json' }).$type<Step[]>().notNull(),
     outcomes: text('outcomes', { mode: 'json' }).$type<StepOutcome[]>().notNull(),
+    substepOutcomes: text('substep_outcomes', { mode: 'json' }).$type<StepOutcome[]>(),
     state: text('state').$type<SessionState>().notNull(),
     audioMode: text('audio_mode').$type<AudioMode>().notNull(),
     initialHouseState: integer('initial_house_state').$type<HouseState>().notNull(),

@@ -1,13 +1,16 @@
 export { auth } from './auth';
+export { celebration } from './celebration';
 export { common } from './common';
 export { dates } from './dates';
 export { dollhouse } from './dollhouse';
+export { encouragement } from './encouragement';
 export { errors } from './errors';
 export { generation } from './generation';
 export { home } from './home';
 export { planPreview } from './planPreview';
 export { roomDetail } from './roomDetail';
 export { rooms } from './rooms';
+export { session } from './session';
 export { sessionStart } from './sessionStart';
 export { settings } from './settings';
 export { tabs } from './tabs';
