@@ -4,13 +4,15 @@ import journal from './meta/_journal.json';
 import m0000 from './0000_create_core_tables.sql';
 import m0001 from './0001_add_check_ins_and_recurrence.sql';
 import m0002 from './0002_create_generation_requests.sql';
+import m0003 from './0003_add_substep_outcomes.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
 m0001,
-m0002
+m0002,
+m0003
     }
   }
   

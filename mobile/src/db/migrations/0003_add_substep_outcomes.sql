@@ -1,0 +1,1 @@
+ALTER TABLE `sessions` ADD `substep_outcomes` text;
