@@ -12,10 +12,7 @@ const NAME_PATTERNS: readonly (readonly [RoomType, RegExp])[] = [
   ['office', /office|study|desk|library|buro|bureau|oficina|書斎|书房/],
   ['hallway', /hall|entr(y|ance|ee|ada)|foyer|corridor|stair|landing|mud.?room|flur|玄関|廊/],
   ['living-room', /living|lounge|family|sitting|\b(den|tv|salon|sala)\b|wohn|居間|客厅/],
-  [
-    'bedroom',
-    /\bbed|guest|nursery|\bkid|dorm|schlaf|kinder|chambre|habitacion|寝室|子供部屋|卧室/,
-  ],
+  ['bedroom', /\bbed|guest|nursery|\bkid|dorm|schlaf|kinder|chambre|habitacion|寝室|子供部屋|卧室/],
 ];
 
 export function inferRoomType(name: string): RoomType {

@@ -1,6 +1,7 @@
 export const rooms = {
   title: 'Rooms',
   add: 'Add a room',
+  addFirst: 'Add your first room',
   emptyTitle: 'No rooms yet',
   emptyMessage: 'Each room you add moves into your dollhouse.',
   planCount: { one: '1 plan', other: '%{count} plans' },

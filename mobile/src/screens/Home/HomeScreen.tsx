@@ -1,7 +1,69 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, ScreenHeader } from '../../components/ui';
+import { SignInRequiredNotice } from '../../components/account/SignInRequiredNotice';
+import { CompanionMessage } from '../../components/companion';
+import { QueryFallback } from '../../components/QueryFallback';
+import { RoomSheet } from '../../components/rooms/RoomSheet';
+import { Button, Screen } from '../../components/ui';
+import { useRooms } from '../../hooks/rooms';
+import { useHouseState } from '../../hooks/useHouseState';
+import { useStreak } from '../../hooks/useStreak';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+import { DollhouseViewport } from './DollhouseViewport';
+import { HomeHeader } from './HomeHeader';
+import { NextSessionRow } from './NextSessionRow';
 
 export function HomeScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Home" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const rooms = useRooms();
+  const houseState = useHouseState();
+  const streak = useStreak();
+  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+
+  if (!rooms.data || !houseState.data || !streak.data) {
+    return (
+      <Screen hasTabBar>
+        <QueryFallback queries={[rooms, houseState, streak]} />
+      </Screen>
+    );
+  }
+
+  const hasRooms = rooms.data.length > 0;
+
+  return (
+    <Screen
+      hasTabBar
+      header={<HomeHeader houseState={houseState.data} streak={streak.data} hasRooms={hasRooms} />}
+      contentStyle={styles.content}
+    >
+      <SignInRequiredNotice />
+      <DollhouseViewport
+        rooms={rooms.data}
+        state={houseState.data}
+        isCompanionInAttic={hasRooms}
+        onRoomPress={(roomId) => navigation.navigate('RoomDetail', { roomId })}
+      />
+      {!hasRooms && <CompanionMessage pose="wave" message={translate('home.firstRoomPrompt')} />}
+      <View style={styles.actions}>
+        {hasRooms ? (
+          <Button
+            label={translate('home.describeChore')}
+            onPress={() => navigation.navigate('DescribeChore')}
+          />
+        ) : (
+          <Button label={translate('rooms.add')} onPress={() => setIsRoomSheetOpen(true)} />
+        )}
+        <NextSessionRow />
+      </View>
+      <RoomSheet isOpen={isRoomSheetOpen} onClose={() => setIsRoomSheetOpen(false)} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  actions: { gap: spacing.xxs },
+});

@@ -1,7 +1,61 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 
-import { Screen, ScreenHeader } from '../../components/ui';
+import { Companion } from '../../components/companion';
+import { QueryFallback } from '../../components/QueryFallback';
+import { RoomSheet } from '../../components/rooms/RoomSheet';
+import { EmptyState, Screen, ScreenHeader, useTabBarInset } from '../../components/ui';
+import { useRooms } from '../../hooks/rooms';
+import { useToday } from '../../hooks/useToday';
+import { translate } from '../../locales';
+import { RoomRow } from './RoomRow';
+
+const COMPANION_SIZE = 140;
 
 export function RoomsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Rooms" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const rooms = useRooms();
+  const today = useToday();
+  const tabBarInset = useTabBarInset();
+  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+  const roomCount = rooms.data?.length ?? 0;
+
+  return (
+    <>
+      <Screen
+        hasTabBar
+        isScrollable={roomCount === 0}
+        header={<ScreenHeader title={translate('rooms.title')} />}
+      >
+        {!rooms.data && <QueryFallback queries={[rooms]} />}
+        {rooms.data?.length === 0 && (
+          <EmptyState
+            illustration={<Companion pose="wave" size={COMPANION_SIZE} />}
+            title={translate('rooms.emptyTitle')}
+            message={translate('rooms.emptyMessage')}
+            action={{ label: translate('rooms.addFirst'), onPress: () => setIsRoomSheetOpen(true) }}
+          />
+        )}
+        {roomCount > 0 && (
+          <FlashList
+            data={rooms.data}
+            keyExtractor={(room) => room.id}
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={{ paddingBottom: tabBarInset }}
+            renderItem={({ item: room, index }) => (
+              <RoomRow
+                room={room}
+                today={today}
+                hasSeparator={index < roomCount - 1}
+                onPress={() => navigation.navigate('RoomDetail', { roomId: room.id })}
+              />
+            )}
+          />
+        )}
+      </Screen>
+      {/* Outside Screen, whose body remounts when the first room changes `isScrollable`. */}
+      <RoomSheet isOpen={isRoomSheetOpen} onClose={() => setIsRoomSheetOpen(false)} />
+    </>
+  );
 }

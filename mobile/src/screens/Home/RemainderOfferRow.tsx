@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { RowActions } from '../../components/RowActions';
+import { useSessionLauncher } from '../../components/session/SessionLauncherProvider';
+import { ListRow } from '../../components/ui';
+import { useErrorToast } from '../../components/useErrorToast';
+import type { Session } from '../../db/sessions';
+import { useDismissRemainderOffer } from '../../hooks/sessions';
+import { translate } from '../../locales';
+import { joinFacts } from '../../locales/format';
+
+type RemainderOfferRowProps = { session: Session };
+
+export function RemainderOfferRow({ session }: RemainderOfferRowProps): ReactElement {
+  const { launchSession } = useSessionLauncher();
+  const dismissOffer = useDismissRemainderOffer();
+  const runWithErrorToast = useErrorToast();
+  const count = session.steps.length - session.outcomes.length;
+
+  return (
+    <ListRow
+      title={translate('home.remainderTitle')}
+      subtitle={joinFacts(session.planTitle, translate('home.remainingSteps', { count }))}
+      trailing={
+        <RowActions
+          startLabel={translate('home.remainderStart', { title: session.planTitle })}
+          onStart={() => launchSession({ type: 'remainder', sessionId: session.id })}
+          secondaryAction={{
+            icon: 'close',
+            label: translate('home.remainderDismiss'),
+            onPress: () => runWithErrorToast(dismissOffer),
+          }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { RowActions } from '../../components/RowActions';
+import { useSessionLauncher } from '../../components/session/SessionLauncherProvider';
+import { ActionSheet, ListRow } from '../../components/ui';
+import type { PlanSummary } from '../../db/plans';
+import { useDeletePlan } from '../../hooks/plans';
+import { translate } from '../../locales';
+import { formatStepSummary, joinFacts } from '../../locales/format';
+import { DeleteSheet } from './DeleteSheet';
+
+type PlanRowProps = { plan: PlanSummary; hasSeparator: boolean };
+
+export function PlanRow({ plan, hasSeparator }: PlanRowProps): ReactElement {
+  const { id: planId, title, steps, timesUsed } = plan;
+  const navigation = useNavigation();
+  const { launchSession } = useSessionLauncher();
+  const deletePlan = useDeletePlan();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+
+  function openPlan(): void {
+    navigation.navigate('PlanPreview', { planId });
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={joinFacts(
+          formatStepSummary(steps),
+          timesUsed > 0 ? translate('roomDetail.timesUsed', { count: timesUsed }) : null,
+        )}
+        hasSeparator={hasSeparator}
+        onPress={openPlan}
+        trailing={
+          <RowActions
+            startLabel={translate('roomDetail.startPlan', { title })}
+            onStart={() => launchSession({ type: 'plan', planId })}
+            secondaryAction={{
+              icon: 'ellipsis-vertical',
+              label: translate('roomDetail.planOptions', { title }),
+              onPress: () => setIsMenuOpen(true),
+            }}
+          />
+        }
+      />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={title}
+        actions={[
+          { icon: 'create-outline', label: translate('roomDetail.editPlan'), onPress: openPlan },
+          {
+            icon: 'refresh-outline',
+            label: translate('roomDetail.regeneratePlan'),
+            subtitle: translate('roomDetail.regeneratePlanHint'),
+            onPress: () => navigation.navigate('RegeneratePlan', { planId }),
+          },
+          {
+            icon: 'trash-outline',
+            label: translate('roomDetail.deletePlan'),
+            isDestructive: true,
+            onPress: () => setIsDeleteSheetOpen(true),
+          },
+        ]}
+      />
+      <DeleteSheet
+        isOpen={isDeleteSheetOpen}
+        onClose={() => setIsDeleteSheetOpen(false)}
+        name={title}
+        message={translate('roomDetail.deletePlanMessage')}
+        onDelete={() => deletePlan(planId)}
+      />
+    </>
+  );
+}
