@@ -1,6 +1,11 @@
 import type { AxiosInstance } from 'axios';
 
-import type { AccessToken, AppleSignInRequest, SignInResult, VerifyEmailRequest } from './generated';
+import type {
+  AccessToken,
+  AppleSignInRequest,
+  SignInResult,
+  VerifyEmailRequest,
+} from './generated';
 
 export async function requestEmailCode(client: AxiosInstance, email: string): Promise<void> {
   await client.post('/auth/email/request', { email });

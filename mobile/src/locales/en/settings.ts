@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Settings',
 
-  signedIn: 'Signed in',
+  signedInAs: 'Signed in as',
   appleAccount: 'Your Apple account',
   quotaTitle: 'Plans used this month',
   quotaValue: '%{usedCount} of %{limit}',
@@ -16,9 +16,9 @@ export const settings = {
   },
 
   appearanceTitle: 'Appearance',
-  appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  appearances: { system: 'Auto', light: 'Light', dark: 'Dark' },
 
-  aiTitle: 'AI',
+  aiTitle: 'Planning',
   aiConsent: 'Let AI write my plans',
   aiConsentHint: 'Your chore text and room name go to an AI model. Photos and check-ins never do.',
 
@@ -30,6 +30,7 @@ export const settings = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your rooms, plans and progress will be here when you sign in again.',
+  signOutConfirm: 'Yes, sign out',
   staySignedIn: 'Stay signed in',
 
   deleteAccount: 'Delete account',
@@ -41,4 +42,5 @@ export const settings = {
   deleteConfirm: 'Delete everything',
   deleteCancel: 'Keep my account',
   deleteFailed: 'Nothing on this phone was deleted. %{reason}',
+  deleted: 'Your account is deleted. Take care.',
 };

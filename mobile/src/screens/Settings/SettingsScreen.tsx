@@ -1,7 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { Screen, ScreenHeader } from '../../components/ui';
+import { translate } from '../../locales';
+import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
+import { AiConsentSection } from './AiConsentSection';
+import { AppearanceSection } from './AppearanceSection';
+import { AudioDefaultSection } from './AudioDefaultSection';
+import { ProfileSection } from './ProfileSection';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Settings" />}>{null}</Screen>;
+  return (
+    <Screen hasTabBar header={<ScreenHeader title={translate('settings.title')} />}>
+      <ProfileSection />
+      <AudioDefaultSection />
+      <AppearanceSection />
+      <AiConsentSection />
+      <AboutSection />
+      <AccountSection />
+    </Screen>
+  );
 }

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { SectionHeader, SwitchRow } from '../../components/ui';
+import { useErrorToast } from '../../components/useErrorToast';
+import { usePreferences, useUpdatePreferences } from '../../hooks/account';
+import { translate } from '../../locales';
+
+export function AiConsentSection(): ReactElement {
+  const { hasAiConsent } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
+  const runWithErrorToast = useErrorToast();
+
+  return (
+    <>
+      <SectionHeader title={translate('settings.aiTitle')} />
+      <SwitchRow
+        title={translate('settings.aiConsent')}
+        subtitle={translate('settings.aiConsentHint')}
+        value={hasAiConsent}
+        onValueChange={(value) =>
+          void runWithErrorToast(() => updatePreferences({ hasAiConsent: value }))
+        }
+      />
+    </>
+  );
+}

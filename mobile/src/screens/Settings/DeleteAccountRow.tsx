@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+
+import {
+  Button,
+  ListRow,
+  Notice,
+  Sheet,
+  Text,
+  useAnnouncement,
+  useToast,
+} from '../../components/ui';
+import { getErrorMessage } from '../../errorMessage';
+import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useSubmission } from '../../hooks/useSubmission';
+import { translate } from '../../locales';
+
+export function DeleteAccountRow(): ReactElement {
+  const deleteAccount = useDeleteAccount();
+  const showToast = useToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { submit, isPending, errorMessage, setErrorMessage } = useSubmission((error) =>
+    translate('settings.deleteFailed', { reason: getErrorMessage(error) }),
+  );
+
+  useAnnouncement(errorMessage);
+
+  function openSheet(): void {
+    setErrorMessage(null);
+    setIsSheetOpen(true);
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    await deleteAccount();
+    showToast(translate('settings.deleted'));
+  }
+
+  return (
+    <>
+      <ListRow
+        title={translate('settings.deleteAccount')}
+        icon="trash-outline"
+        tone="error"
+        onPress={openSheet}
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={translate('settings.deleteTitle')}
+        footer={
+          <>
+            {errorMessage !== null && (
+              <Text role="alert" variant="secondary" tone="error">
+                {errorMessage}
+              </Text>
+            )}
+            <Button
+              label={translate('settings.deleteConfirm')}
+              variant="destructive"
+              isLoading={isPending}
+              onPress={() => submit(confirmDeletion)}
+            />
+            <Button
+              label={translate('settings.deleteCancel')}
+              variant="secondary"
+              isDisabled={isPending}
+              onPress={() => setIsSheetOpen(false)}
+            />
+          </>
+        }
+      >
+        <Text tone="secondary">{translate('settings.deleteMessage')}</Text>
+        <Notice icon="card-outline" message={translate('settings.deleteSubscription')} />
+      </Sheet>
+    </>
+  );
+}

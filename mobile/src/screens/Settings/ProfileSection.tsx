@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SignInRequiredNotice } from '../../components/account/SignInRequiredNotice';
+import { Companion } from '../../components/companion';
+import { Text } from '../../components/ui';
+import { useAccount } from '../../hooks/account';
+import { translate } from '../../locales';
+import { radii, spacing, useTheme } from '../../theme';
+import { QuotaMeter } from './QuotaMeter';
+
+const COMPANION_SIZE = 56;
+
+export function ProfileSection(): ReactElement {
+  const { colors } = useTheme();
+  const { email } = useAccount();
+
+  return (
+    <View style={styles.section}>
+      <SignInRequiredNotice />
+      <View style={[styles.card, { backgroundColor: colors.surface }]}>
+        <View style={styles.identity}>
+          <Companion pose="idle" size={COMPANION_SIZE} />
+          <View accessible style={styles.labels}>
+            <Text variant="secondary">{translate('settings.signedInAs')}</Text>
+            <Text variant="rowStrong">{email ?? translate('settings.appleAccount')}</Text>
+          </View>
+        </View>
+        <QuotaMeter />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, paddingTop: spacing.xs },
+  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.card },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labels: { flex: 1 },
+});
