@@ -6,6 +6,7 @@ import type { Services } from '../src/services/types';
 import { createAdjustableClock } from './adjustableClock';
 import { createBrowserServices } from './browser/createBrowserServices';
 import type { DevSettings } from './devSettings';
+import { addSimulatedTaps } from './simulatedReminderTaps';
 import { createSwitchableNetwork } from './switchableNetwork';
 
 const DEV_API_PORT = 8000;
@@ -14,17 +15,16 @@ const DEV_API_PORT = 8000;
 function getApiUrl(): string {
   const host =
     Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
-  return (
-    (process.env.EXPO_PUBLIC_API_URL) ?? `http://${host}:${DEV_API_PORT}`
-  );
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${DEV_API_PORT}`;
 }
 
 export function createDevServices(settings: DevSettings): Services {
   const deviceServices = createDeviceServices(getApiUrl());
-  return {
+  const services = {
     ...deviceServices,
     ...createAdjustableClock(deviceServices, settings),
     ...createSwitchableNetwork(deviceServices, settings),
-    ...(Platform.OS === 'web' ? createBrowserServices() : {}),
+    ...(Platform.OS === 'web' ? createBrowserServices(deviceServices) : {}),
   };
+  return { ...services, reminders: addSimulatedTaps(services.reminders) };
 }

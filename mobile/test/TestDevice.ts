@@ -6,10 +6,13 @@ import type { Account } from '../src/api/generated';
 import { loadSignedInAccount } from '../src/db/credentials';
 import { systemClock } from '../src/services/clock';
 import { createObservable } from '../src/services/observable';
+import { createReminderService } from '../src/services/reminders';
 import type { Services } from '../src/services/types';
 import { createAccountFixture } from './factories';
 import { createFakeAppleSignIn } from './fakes/appleSignIn';
+import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeServer } from './fakes/FakeServer';
+import { FakeTimePicker } from './fakes/FakeTimePicker';
 import { createMemorySqliteDriver } from './fakes/sqlite';
 import { createMemoryStorage } from './fakes/storage';
 
@@ -34,6 +37,7 @@ export class TestDevice {
   readonly services;
   readonly isOnline = createObservable(true);
   readonly isForeground = createObservable(true);
+  readonly notifications = new FakeNotifications();
   private nowMs: number;
 
   constructor({ now = DEFAULT_TIME, account }: TestDeviceOptions = {}) {
@@ -52,6 +56,9 @@ export class TestDevice {
       clock: { ...systemClock, now: () => this.nowMs },
       lifecycle: { isForeground: this.isForeground },
       network: { isOnline: this.isOnline },
+      reminders: createReminderService(this.notifications, this),
+      systemSettings: { open: jest.fn(async () => {}) },
+      timePicker: { Picker: FakeTimePicker, uses24HourClock: jest.fn(() => true) },
       secureStorage: createMemoryStorage(),
       settingsStorage: createMemoryStorage(),
       sqlite: createMemorySqliteDriver(),

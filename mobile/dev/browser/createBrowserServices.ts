@@ -1,14 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
 
+import { createReminderService } from '../../src/services/reminders';
 import type { Services } from '../../src/services/types';
+import { browserNotificationDriver } from './browserNotifications';
+import { BrowserTimePicker } from './BrowserTimePicker';
 import { fakeAppleSignIn } from './fakeAppleSignIn';
 
 /** Stand-ins for the native modules that the browser preview lacks. */
-export function createBrowserServices(): Partial<Services> {
+export function createBrowserServices({ lifecycle, timePicker }: Services): Partial<Services> {
   return {
     appleSignIn: fakeAppleSignIn,
     setNativeColorScheme: () => {},
+    reminders: createReminderService(browserNotificationDriver, lifecycle),
+    systemSettings: { open: () => Promise.resolve(alert('A phone opens its settings here.')) },
+    timePicker: { ...timePicker, Picker: BrowserTimePicker },
     secureStorage: AsyncStorage,
     SheetTextInput: TextInput,
   };

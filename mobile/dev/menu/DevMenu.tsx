@@ -7,6 +7,7 @@ import { radii, sizes, spacing, useTheme } from '../../src/theme';
 import type { DevSettings } from '../devSettings';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
+import { RemindersSection } from './RemindersSection';
 
 type DevMenuProps = { settings: DevSettings };
 
@@ -34,6 +35,7 @@ export function DevMenu({ settings }: DevMenuProps): ReactElement {
           }
         />
         <ClockSection settings={settings} />
+        <RemindersSection onTap={() => setIsOpen(false)} />
         <LoginSection onSignIn={() => setIsOpen(false)} />
       </Sheet>
     </>

@@ -10,6 +10,7 @@ import {
 import { saveRecord } from '../db/syncedRecords';
 import { toLocalDate } from '../domain/localDate';
 import { countCompletedSteps, reduceSession, type SessionEvent } from '../domain/session';
+import { recordEarnedLetters } from './letters';
 
 /** Persists one transition, and returns the session as it is afterwards. */
 export function applySessionEvent(
@@ -51,11 +52,12 @@ export async function saveTransition(
   if (nextSession === session) return session;
   if (nextSession.state === 'completed') return saveCompletion(executor, nextSession, now);
   await saveSession(executor, nextSession, now);
-  return nextSession;
+  return { ...nextSession, updatedAt: now };
 }
 
 async function saveCompletion(executor: Executor, session: Session, now: number): Promise<Session> {
   const completedSession = { ...session, completedOn: toLocalDate(now) };
+  await recordEarnedLetters(executor, completedSession, now);
   await saveSession(executor, completedSession, now);
   await saveRecord(executor, 'cleanedDate', { id: completedSession.completedOn }, now);
   return completedSession;

@@ -64,6 +64,7 @@ export function createAuthController(services: Services): AuthController {
     await storeSignedInAccount(null);
     state.set({ status: 'signedOut' });
     await closeScope();
+    await services.reminders.replaceSchedule([]).catch(console.error);
     const credentials = scope.credentials.get();
     await scope.credentials.erase();
     if (credentials !== null) {

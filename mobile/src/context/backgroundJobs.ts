@@ -1,6 +1,8 @@
 import { expireOpenSession } from '../actions/sessionEvents';
 import { accountJob } from '../sync/accountJob';
 import { generationJob } from '../sync/generationJob';
+import { letterJob } from '../sync/letterJob';
+import { reminderJob } from '../sync/reminderJob';
 import type { BackgroundJob } from '../sync/scheduler';
 
 /** The jobs that run while an account is signed in. */
@@ -8,4 +10,6 @@ export const BACKGROUND_JOBS: BackgroundJob[] = [
   { requiresServer: false, run: expireOpenSession },
   accountJob,
   generationJob,
+  letterJob,
+  reminderJob,
 ];

@@ -8,6 +8,10 @@ const preferencesSchema = v.object({
   appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
   hasAiConsent: v.optional(v.boolean(), false),
   isStepTimerEnabled: v.optional(v.boolean(), false),
+  /** The session whose celebration offered reminders. */
+  reminderOfferSessionId: v.optional(v.nullable(v.string()), null),
+  /** When the scheduled reminders fire, so a changed time or zone adds no second one to a day. */
+  reminderTimestamps: v.optional(v.array(v.number()), []),
 });
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;

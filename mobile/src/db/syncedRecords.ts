@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Executor } from './database';
 import { checkIns } from './schema/checkIns';
+import { letters } from './schema/letters';
 import { outbox } from './schema/outbox';
 import { plans } from './schema/plans';
 import { rooms } from './schema/rooms';
@@ -13,6 +14,7 @@ const SYNCED_TABLES = {
   plan: plans,
   session: sessions,
   cleanedDate: cleanedDates,
+  letter: letters,
   checkIn: checkIns,
 };
 

@@ -1,4 +1,5 @@
-import { addDays, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+import { addDays, differenceInCalendarDays, endOfDay, lightFormat, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** A calendar day in the device's time zone, as `YYYY-MM-DD`. Sorts chronologically as text. */
 export type LocalDate = string;
@@ -22,4 +23,15 @@ export function countDaysSince(date: LocalDate, today: LocalDate): number {
 /** A stored date after the returned one came from a wrong clock and is ignored until its day. */
 export function getLatestValidDate(today: LocalDate): LocalDate {
   return addLocalDays(today, MAX_DAYS_AHEAD);
+}
+
+export function getMsUntilMidnight(now: number): number {
+  return endOfDay(now).getTime() - now + 1;
+}
+
+/** Cycles through `options`, one a day. */
+export function pickByDate<Option>(options: readonly Option[], date: LocalDate): Option {
+  const option = options.at((Date.parse(date) / millisecondsInDay) % options.length);
+  if (option === undefined) throw new RangeError('options must not be empty');
+  return option;
 }

@@ -1,8 +1,7 @@
-import { endOfDay } from 'date-fns';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { toLocalDate, type LocalDate } from '../domain/localDate';
+import { getMsUntilMidnight, toLocalDate, type LocalDate } from '../domain/localDate';
 
 /** Returns the local date, which changes at midnight and on return to the foreground. */
 export function useToday(): LocalDate {
@@ -14,7 +13,7 @@ export function useToday(): LocalDate {
       function refreshDate(): void {
         const now = clock.now();
         clearTimeout(timer);
-        timer = setTimeout(refreshDate, endOfDay(now).getTime() - now + 1);
+        timer = setTimeout(refreshDate, getMsUntilMidnight(now));
         onChange();
       }
       refreshDate();

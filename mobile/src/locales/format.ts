@@ -3,6 +3,7 @@ import { daysInWeek, daysInYear } from 'date-fns/constants';
 
 import type { Range } from '../domain/limits';
 import { countDaysSince, type LocalDate } from '../domain/localDate';
+import { toDateTime, type LocalTime } from '../domain/localTime';
 import { getTotalMinutes, type Step } from '../domain/plan';
 import { getTextLength, validateText } from '../domain/text';
 import { translate } from '.';
@@ -25,6 +26,17 @@ export function formatStepSummary(steps: Step[]): string {
 /** "Feb 1" */
 export function formatDate(date: LocalDate): string {
   return format(parseISO(date), translate('dates.dayPattern'));
+}
+
+/** "Sunday, January 10" */
+export function formatLongDate(date: LocalDate): string {
+  return format(parseISO(date), translate('dates.longDayPattern'));
+}
+
+/** "18:30" or "6:30 PM" */
+export function formatTime(time: LocalTime, is24Hour: boolean): string {
+  const pattern = translate(is24Hour ? 'dates.time24HourPattern' : 'dates.time12HourPattern');
+  return format(toDateTime(time), pattern);
 }
 
 /** "Today", "Yesterday", "Friday", "Dec 28" or "Dec 28, 2025" */

@@ -5,6 +5,7 @@ import { SignInScreen } from '../screens/Auth/SignInScreen';
 import { CelebrationScreen } from '../screens/Celebration/CelebrationScreen';
 import { DescribeChoreScreen } from '../screens/DescribeChore/DescribeChoreScreen';
 import { RegeneratePlanScreen } from '../screens/DescribeChore/RegeneratePlanScreen';
+import { LetterScreen } from '../screens/Letters/LetterScreen';
 import { PlanPreviewScreen } from '../screens/PlanPreview/PlanPreviewScreen';
 import { RoomDetailScreen } from '../screens/RoomDetail/RoomDetailScreen';
 import { SessionScreen } from '../screens/Session/SessionScreen';
@@ -20,6 +21,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
       <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
+      <Stack.Screen name="Letter" component={LetterScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
         <Stack.Screen name="DescribeChore" component={DescribeChoreScreen} />

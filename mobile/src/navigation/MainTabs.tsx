@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useState, type ReactElement } from 'react';
 
 import { RoomSheet } from '../components/rooms/RoomSheet';
+import { useHasUnreadLetter } from '../hooks/letters';
 import { translate } from '../locales';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LettersScreen } from '../screens/Letters/LettersScreen';
@@ -9,11 +10,14 @@ import { RoomsScreen } from '../screens/Rooms/RoomsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { MainTabBar } from './MainTabBar';
 import type { StackScreenProps, TabRoutes } from './routes';
+import { useReminderTap } from './useReminderTap';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs({ navigation }: StackScreenProps<'Tabs'>): ReactElement {
   const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+  const hasUnreadLetter = useHasUnreadLetter();
+  useReminderTap(navigation);
 
   function renderTabBar(props: BottomTabBarProps): ReactElement {
     const isRoomsTab = props.state.routes[props.state.index]?.name === 'Rooms';
@@ -44,7 +48,10 @@ export function MainTabs({ navigation }: StackScreenProps<'Tabs'>): ReactElement
         <Tabs.Screen
           name="Letters"
           component={LettersScreen}
-          options={{ tabBarAccessibilityLabel: translate('tabs.letters') }}
+          options={{
+            tabBarAccessibilityLabel: translate('tabs.letters'),
+            tabBarBadge: hasUnreadLetter ? '' : undefined,
+          }}
         />
         <Tabs.Screen
           name="Settings"

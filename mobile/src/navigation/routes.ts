@@ -18,6 +18,7 @@ export type StackRoutes = {
   PlanPreview: { planId: string } | { roomId: string; title?: string };
   RegeneratePlan: { planId: string };
   Session: { sessionId: string };
+  Letter: { letterId: string };
   Celebration: { sessionId: string };
 };
 

@@ -8,13 +8,18 @@ import appConfig from '../../app.json';
 import { nativeAppleSignIn } from './appleSignIn';
 import { systemClock } from './clock';
 import { setNativeColorScheme } from './colorScheme';
+import { expoNotificationDriver } from './expoNotifications';
 import { createAppLifecycle } from './lifecycle';
 import { createNetworkMonitor } from './network';
+import { createReminderService } from './reminders';
 import { expoSqliteDriver } from './sqlite';
 import { secureStorage } from './storage';
+import { expoSystemSettings } from './systemSettings';
+import { nativeTimePicker } from './timePicker';
 import type { Services } from './types';
 
 export function createDeviceServices(apiUrl: string): Services {
+  const lifecycle = createAppLifecycle();
   return {
     apiUrl,
     httpAdapter: getAdapter('xhr'),
@@ -23,8 +28,11 @@ export function createDeviceServices(apiUrl: string): Services {
     openBrowser: openBrowserAsync,
     setNativeColorScheme,
     clock: systemClock,
-    lifecycle: createAppLifecycle(),
+    lifecycle,
     network: createNetworkMonitor(),
+    reminders: createReminderService(expoNotificationDriver, lifecycle),
+    systemSettings: expoSystemSettings,
+    timePicker: nativeTimePicker,
     secureStorage,
     settingsStorage: AsyncStorage,
     sqlite: expoSqliteDriver,

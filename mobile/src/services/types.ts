@@ -6,8 +6,11 @@ import type { AppleSignInService } from './appleSignIn';
 import type { Clock } from './clock';
 import type { AppLifecycle } from './lifecycle';
 import type { NetworkMonitor } from './network';
+import type { ReminderService } from './reminders';
 import type { SqliteDriver } from './sqlite';
 import type { KeyValueStorage } from './storage';
+import type { SystemSettings } from './systemSettings';
+import type { TimePickerService } from './timePicker';
 
 /** Everything that the app takes from its device. An entry point builds it. */
 export interface Services {
@@ -21,6 +24,9 @@ export interface Services {
   clock: Clock;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
+  reminders: ReminderService;
+  systemSettings: SystemSettings;
+  timePicker: TimePickerService;
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;
   sqlite: SqliteDriver;

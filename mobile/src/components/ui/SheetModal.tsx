@@ -30,6 +30,8 @@ export type SheetModalProps = SheetContentProps & {
   isOpen: boolean;
   onClose: () => void;
   canSwipeToClose?: boolean;
+  /** Pass false when the content has its own vertical drag, as a spinner does. */
+  canDragContent?: boolean;
 };
 
 /**
@@ -51,6 +53,7 @@ function PresentedModal({
   isOpen,
   onClose,
   canSwipeToClose = true,
+  canDragContent = true,
   ...contentProps
 }: SheetModalProps): ReactElement {
   const { colors } = useTheme();
@@ -105,6 +108,7 @@ function PresentedModal({
       topInset={top + spacing.sm}
       animationConfigs={motion.spring}
       enablePanDownToClose={canSwipeToClose}
+      enableContentPanningGesture={canDragContent}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       onDismiss={requestClose}

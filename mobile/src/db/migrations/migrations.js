@@ -5,6 +5,7 @@ import m0000 from './0000_create_core_tables.sql';
 import m0001 from './0001_add_check_ins_and_recurrence.sql';
 import m0002 from './0002_create_generation_requests.sql';
 import m0003 from './0003_add_substep_outcomes.sql';
+import m0004 from './0004_create_letters.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_add_substep_outcomes.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import type { StackScreenProps } from './routes';
+
+/** Opens Home when a reminder is tapped. A session in progress stays on the screen. */
+export function useReminderTap(navigation: StackScreenProps<'Tabs'>['navigation']): void {
+  const { reminders } = useServices();
+
+  useEffect(
+    () =>
+      reminders.subscribeToTaps(() => {
+        if (navigation.getState().routes.some(({ name }) => name === 'Session')) return;
+        navigation.popTo('Tabs', { screen: 'Home' });
+      }),
+    [navigation, reminders],
+  );
+}

@@ -1,0 +1,59 @@
+import type { AccountScope } from '../accountScope';
+import { getCachedAccount } from '../db/accountCache';
+import { findLastCleanedDate } from '../db/cleanedDates';
+import { toLocalDate } from '../domain/localDate';
+import { filterElapsedToday, getReminderSlots } from '../domain/reminders';
+import { composeReminder } from '../locales/composeReminder';
+import type { Reminder } from '../services/notifications';
+import type { BackgroundJob } from './scheduler';
+
+async function buildReminders(
+  scope: AccountScope,
+  now: number,
+  hasFiredToday: boolean,
+): Promise<Reminder[]> {
+  const time = getCachedAccount(scope.accountCache.get()).reminderTime;
+  if (time === null || scope.services.reminders.permission.get() !== 'granted') return [];
+
+  const lastCleanedOn = await scope.database.read((executor) =>
+    findLastCleanedDate(executor, toLocalDate(now)),
+  );
+  return getReminderSlots({ time, now, lastCleanedOn, hasFiredToday }).map((slot) => ({
+    fireAt: slot.fireAt,
+    ...composeReminder(slot),
+  }));
+}
+
+function saveReminderTimestamps(scope: AccountScope, reminderTimestamps: number[]): Promise<void> {
+  return scope.preferences.update((preferences) =>
+    preferences.reminderTimestamps.join() === reminderTimestamps.join()
+      ? preferences
+      : { ...preferences, reminderTimestamps },
+  );
+}
+
+/** Keeps the phone's notifications in line with the reminder time and the cleaned dates. */
+export const reminderJob: BackgroundJob = {
+  requiresServer: false,
+  async run(scope) {
+    const { clock, reminders: reminderService } = scope.services;
+    if (reminderService.permission.get() === null) return;
+
+    const now = clock.now();
+    const firedTimestamps = filterElapsedToday(scope.preferences.get().reminderTimestamps, now);
+    const reminders = await buildReminders(scope, now, firedTimestamps.length > 0);
+    // A sign-out during the read has cancelled the schedule, which must stay empty.
+    if (scope.signal.aborted) return;
+    await reminderService.replaceSchedule(reminders);
+    await saveReminderTimestamps(scope, [
+      ...firedTimestamps,
+      ...reminders.map(({ fireAt }) => fireAt),
+    ]);
+  },
+  subscribe({ accountCache, database, services }, trigger) {
+    const subscriptions = [accountCache, database, services.reminders.permission].map((source) =>
+      source.subscribe(trigger),
+    );
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  },
+};
