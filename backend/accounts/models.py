@@ -1,6 +1,5 @@
 import uuid
 from datetime import date, timedelta
-from typing import ClassVar
 from zoneinfo import ZoneInfo
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -31,7 +30,7 @@ class User(AbstractBaseUser):
     audio_default = models.CharField(max_length=7, choices=AudioMode, default=AudioMode.AMBIENT)
     reminder_time = models.TimeField(null=True)
 
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+    objects = BaseUserManager()
 
     USERNAME_FIELD = "email"
 
