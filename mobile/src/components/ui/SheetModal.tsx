@@ -12,19 +12,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, radii, sizes, spacing, useTheme } from '../../theme';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { useAndroidBack } from './useAndroidBack';
 
 export type SheetModalProps = SheetContentProps & {
   isOpen: boolean;
@@ -83,14 +77,7 @@ function PresentedModal({
     return () => Keyboard.dismiss();
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, requestClose]);
+  useAndroidBack(requestClose, isOpen);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,

@@ -27,4 +27,5 @@ export { TextField, type TextFieldRef } from './TextField';
 export { useToast } from './ToastProvider';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
+export { useAndroidBack } from './useAndroidBack';
 export { useAnnouncement } from './useAnnouncement';

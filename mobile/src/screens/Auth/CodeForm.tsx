@@ -1,16 +1,16 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Text, useAnnouncement } from '../../components/ui';
+import { Button, Text, useAndroidBack, useAnnouncement } from '../../components/ui';
 import { CODE_LENGTH, parseCodeInput, RESEND_DELAY_MS } from '../../domain/signIn';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useSubmission } from '../../hooks/useSubmission';
 import { translate } from '../../locales';
+import { getSignInErrorMessage } from '../../signInErrorMessage';
 import { spacing } from '../../theme';
 import { CodeField } from './CodeField';
-import { getSignInErrorMessage } from './signInErrorMessage';
 import { SignInLayout } from './SignInLayout';
 
 type CodeFormProps = { email: string; onChangeAddress: () => void };
@@ -26,15 +26,7 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactElemen
   const [hasResent, setHasResent] = useState(false);
   const hint = translate(hasResent ? 'auth.resent' : 'auth.codeHint');
   useAnnouncement(hasResent ? hint : null);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onChangeAddress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onChangeAddress]);
+  useAndroidBack(onChangeAddress);
 
   function verifyCode(value: string): void {
     if (value.length < CODE_LENGTH) setErrorMessage(translate('auth.codeIncomplete'));

@@ -6,8 +6,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useSubmission } from '../../hooks/useSubmission';
 import { translate } from '../../locales';
+import { getSignInErrorMessage } from '../../signInErrorMessage';
 import { AppleSignInButton } from './AppleSignInButton';
-import { getSignInErrorMessage } from './signInErrorMessage';
 import { SignInLayout } from './SignInLayout';
 
 type EmailFormProps = {
