@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { applySessionEvent, dismissRemainderOffer } from '../actions/sessionEvents';
 import {
@@ -7,13 +7,19 @@ import {
   type StartOptions,
   type StartResult,
 } from '../actions/startSession';
+import { expandStep } from '../actions/substeps';
+import { DATABASE_QUERY_KEY } from '../context/AccountProvider';
 import { findOpenSession, findRemainderOffer, findSession, type Session } from '../db/sessions';
 import type { SessionEvent } from '../domain/session';
 import { useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
+function getSessionKey(sessionId: string): string[] {
+  return ['session', sessionId];
+}
+
 export function useSession(sessionId: string): UseQueryResult<Session | null> {
-  return useDatabaseQuery(['session', sessionId], (executor) => findSession(executor, sessionId));
+  return useDatabaseQuery(getSessionKey(sessionId), (executor) => findSession(executor, sessionId));
 }
 
 export function useOpenSession(): UseQueryResult<Session | null> {
@@ -36,5 +42,16 @@ export function useStartSession(): (
 }
 
 export function useApplySessionEvent(): (id: string, event: SessionEvent) => Promise<Session> {
-  return useAction(applySessionEvent);
+  const applyEvent = useAction(applySessionEvent);
+  const queryClient = useQueryClient();
+  return async (sessionId, event) => {
+    const session = await applyEvent(sessionId, event);
+    // The next step renders from the persisted result, without waiting for the refetch.
+    queryClient.setQueryData([DATABASE_QUERY_KEY, ...getSessionKey(sessionId)], session);
+    return session;
+  };
+}
+
+export function useExpandStep(): (session: Session) => Promise<void> {
+  return useAction(expandStep);
 }

@@ -1,7 +1,50 @@
-import type { ReactElement } from 'react';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, ScreenHeader } from '../../components/ui';
+import { Confetti } from '../../components/dollhouse';
+import { SessionLoader } from '../../components/session/SessionLoader';
+import { Button, Screen } from '../../components/ui';
+import { translate } from '../../locales';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { CelebrationHeader } from './CelebrationHeader';
+import { RoomComparison } from './RoomComparison';
+import { StreakRow } from './StreakRow';
 
-export function CelebrationScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Celebration" />}>{null}</Screen>;
+export function CelebrationScreen({
+  route,
+  navigation,
+}: StackScreenProps<'Celebration'>): ReactElement {
+  const showHome = (): void => navigation.popTo('Tabs', { screen: 'Home' });
+
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Success);
+  }, []);
+
+  return (
+    <SessionLoader sessionId={route.params.sessionId} onLeave={showHome}>
+      {(session) => (
+        <View style={styles.container}>
+          <Screen
+            hasGradient
+            footer={<Button label={translate('celebration.goHome')} onPress={showHome} />}
+            contentStyle={styles.content}
+          >
+            <CelebrationHeader session={session} />
+            <RoomComparison session={session} />
+            <View>
+              <StreakRow />
+            </View>
+          </Screen>
+          <Confetti />
+        </View>
+      )}
+    </SessionLoader>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { justifyContent: 'center', gap: spacing.md },
+});

@@ -1,7 +1,38 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
-import { Screen, ScreenHeader } from '../../components/ui';
+import { SessionEnding } from '../../components/session/SessionEnding';
+import { SessionLoader } from '../../components/session/SessionLoader';
+import type { Session } from '../../db/sessions';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
+import type { StackScreenProps } from '../../navigation/routes';
+import { GuidedSession } from './GuidedSession';
 
-export function SessionScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Session" />}>{null}</Screen>;
+/** Shows the house's last change, and absorbs the second tap of a double tap on Finish. */
+const ENDING_DELAY_MS = 800;
+
+export function SessionScreen({ route, navigation }: StackScreenProps<'Session'>): ReactElement {
+  return (
+    <SessionLoader sessionId={route.params.sessionId} onLeave={() => navigation.popToTop()}>
+      {(session) => <LoadedSession session={session} navigation={navigation} />}
+    </SessionLoader>
+  );
+}
+
+type LoadedSessionProps = Pick<StackScreenProps<'Session'>, 'navigation'> & { session: Session };
+
+function LoadedSession({ session, navigation }: LoadedSessionProps): ReactElement {
+  const { id: sessionId, state, outcomes, steps } = session;
+  const hasDelayElapsed = useHasElapsed(state, ENDING_DELAY_MS);
+  const shouldCelebrate = state === 'completed' && hasDelayElapsed;
+  const leaveScreen = (): void => navigation.popToTop();
+
+  useEffect(() => {
+    if (shouldCelebrate) navigation.replace('Celebration', { sessionId });
+  }, [shouldCelebrate, navigation, sessionId]);
+
+  if (state === 'abandoned' && hasDelayElapsed) {
+    const reason = outcomes.length === steps.length ? 'skipped' : 'expired';
+    return <SessionEnding reason={reason} onLeave={leaveScreen} />;
+  }
+  return <GuidedSession session={session} onLeave={leaveScreen} />;
 }

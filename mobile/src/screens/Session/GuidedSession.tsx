@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CompanionMessage } from '../../components/companion';
+import { InterruptionSheet } from '../../components/session/InterruptionSheet';
+import { KeepAwake } from '../../components/session/KeepAwake';
+import { SessionControls } from '../../components/session/SessionControls';
+import { SessionHouse } from '../../components/session/SessionHouse';
+import { SessionProgressBar } from '../../components/session/SessionProgressBar';
+import { TaskView } from '../../components/session/TaskView';
+import { IconButton, Screen, ScreenHeader } from '../../components/ui';
+import type { Session } from '../../db/sessions';
+import { getCurrentTask } from '../../domain/currentTask';
+import { selectEncouragement } from '../../domain/encouragement';
+import { countMilestones, getSessionHouseState } from '../../domain/houseState';
+import { countCompletedSteps } from '../../domain/session';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+import { useSessionActions } from './useSessionActions';
+
+type GuidedSessionProps = { session: Session; onLeave: () => void };
+
+export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactElement {
+  const actions = useSessionActions(session, onLeave);
+  const { state, outcomes, initialHouseState } = session;
+  const task = getCurrentTask(session);
+  const isActive = state === 'active';
+  const stepCount = session.steps.length;
+  const completedStepCount = countCompletedSteps(session);
+  const position = translate('session.position', { stepNumber: task.stepIndex + 1, stepCount });
+  const houseState =
+    state === 'completed'
+      ? 1
+      : getSessionHouseState(initialHouseState, completedStepCount, stepCount);
+
+  return (
+    <Screen
+      hasGradient
+      header={
+        <>
+          <ScreenHeader
+            title={position}
+            onClose={() => actions.setInterruption('quit')}
+            closeLabel={translate('session.stop')}
+            trailing={
+              <IconButton
+                icon="pause"
+                label={translate('session.pause')}
+                isDisabled={state === 'paused'}
+                onPress={actions.pauseSession}
+              />
+            }
+          />
+          <SessionProgressBar outcomes={outcomes} stepCount={stepCount} />
+        </>
+      }
+      footer={
+        <SessionControls
+          task={task}
+          state={state}
+          isExpanding={actions.isExpanding}
+          onEvent={actions.applyEvent}
+          onExpand={() => void actions.expandCurrentStep()}
+        />
+      }
+      contentStyle={styles.content}
+    >
+      {isActive && <KeepAwake />}
+      <View style={styles.stage}>
+        <SessionHouse
+          roomId={session.roomId}
+          state={houseState}
+          milestoneCount={countMilestones(completedStepCount, stepCount)}
+        />
+        <TaskView task={task} position={position} isRunning={isActive} />
+      </View>
+      <SessionCompanion session={session} isExpanding={actions.isExpanding} />
+      <InterruptionSheet
+        interruption={actions.interruption}
+        completedStepCount={completedStepCount}
+        onClose={() => actions.setInterruption(null)}
+        onEvent={actions.applyEvent}
+        onLeave={actions.applyAndLeave}
+      />
+    </Screen>
+  );
+}
+
+type SessionCompanionProps = { session: Session; isExpanding: boolean };
+
+function SessionCompanion({ session, isExpanding }: SessionCompanionProps): ReactElement {
+  if (session.state === 'paused') {
+    return <CompanionMessage pose="idle" message={translate('session.pausedMessage')} />;
+  }
+  if (isExpanding) {
+    return <CompanionMessage pose="thinking" message={translate('session.loadingSubsteps')} />;
+  }
+  const message = translate(`encouragement.${selectEncouragement(session)}`);
+  return <CompanionMessage pose="sweeping" message={message} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.xxs },
+  stage: { flexGrow: 1 },
+});
