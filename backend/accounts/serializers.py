@@ -6,9 +6,11 @@ from django.core.validators import EmailValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from accounts.devices import SignInResult
 from accounts.email_codes import CODE_LENGTH
 from accounts.models import AudioMode
 from common.fields import TrimmedTextField
+from sync.models import SyncedRecord
 
 TIMEZONE_NAMES = available_timezones()
 
@@ -99,3 +101,7 @@ class AccessTokenSerializer(serializers.Serializer[Any]):
 class SignInResultSerializer(AccessTokenSerializer):
     refreshToken = serializers.CharField(source="refresh_token")
     account = AccountSerializer(source="user")
+    hasBackup = serializers.SerializerMethodField(help_text="Whether a pull returns anything.")
+
+    def get_hasBackup(self, result: SignInResult) -> bool:
+        return SyncedRecord.objects.filter(user=result.user).exists()

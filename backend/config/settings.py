@@ -39,6 +39,7 @@ INSTALLED_APPS = [
     "voice",
     "photos",
     "support",
+    "sync",
 ]
 
 MIDDLEWARE = [
@@ -91,7 +92,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AudioMode": "accounts.models.AudioMode",
         "ErrorCode": "common.errors.ErrorCode",
+        "FivePointScale": "sync.serializers.records.FIVE_POINT_SCALE",
+        "RefusalCode": "sync.push.RefusalCode",
         "ReportReason": "support.reports.ReportReason",
+        "StepOutcome": "sync.serializers.records.STEP_OUTCOMES",
     },
 }
 

@@ -11,6 +11,7 @@ urlpatterns = [
     path("", include("voice.urls")),
     path("", include("photos.urls")),
     path("", include("support.urls")),
+    path("", include("sync.urls")),
 ]
 
 handler400 = "common.views.handle_bad_request"

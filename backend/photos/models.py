@@ -32,18 +32,3 @@ class Photo(models.Model):
 
     def __str__(self) -> str:
         return str(self.key)
-
-
-class DeletedRoom(models.Model):
-    """A tombstone that refuses later uploads for `room_id`."""
-
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, db_index=False)
-    room_id = models.UUIDField()
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(fields=["user", "room_id"], name="unique_deleted_room")
-        ]
-
-    def __str__(self) -> str:
-        return str(self.room_id)

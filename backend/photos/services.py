@@ -16,7 +16,8 @@ from common.file_deletion import schedule_file_deletion
 from common.outbound import release_database_connection
 from common.storage import convert_storage_errors, get_user_directory
 from photos.images import normalize_image
-from photos.models import DeletedRoom, Photo, PhotoSize
+from photos.models import Photo, PhotoSize
+from sync.records import delete_room_records, is_room_deleted, save_photo_record
 
 
 def store_photo(
@@ -73,18 +74,21 @@ def read_photo(*, photo: Photo, size: str) -> bytes:
 @transaction.atomic
 def delete_photo(*, user: User, session_id: UUID, slot: str) -> None:
     lock_user(user)
-    _delete_photos(Photo.objects.filter(user=user, session_id=session_id, slot=slot))
+    photos = Photo.objects.filter(user=user, session_id=session_id, slot=slot)
+    if photo := photos.first():
+        _delete_photos(photos)
+        _record_photo_key(photo, None)
 
 
 @transaction.atomic
 def delete_room(*, user: User, room_id: UUID) -> None:
     lock_user(user)
-    DeletedRoom.objects.get_or_create(user=user, room_id=room_id)
+    delete_room_records(user=user, room_id=room_id)
     _delete_photos(Photo.objects.filter(user=user, room_id=room_id))
 
 
 def check_room_not_deleted(*, user: User, room_id: UUID) -> None:
-    if DeletedRoom.objects.filter(user=user, room_id=room_id).exists():
+    if is_room_deleted(user=user, room_id=room_id):
         raise ApiError(ErrorCode.ROOM_DELETED)
 
 
@@ -98,6 +102,17 @@ def _replace_photo(photo: Photo) -> None:
     if stored_byte_count + photo.byte_count > settings.PHOTO_STORAGE_LIMIT_BYTES:
         raise ApiError(ErrorCode.STORAGE_LIMIT_EXCEEDED)
     photo.save()
+    _record_photo_key(photo, photo.key)
+
+
+def _record_photo_key(photo: Photo, key: UUID | None) -> None:
+    save_photo_record(
+        user=photo.user,
+        session_id=photo.session_id,
+        slot=photo.slot,
+        room_id=photo.room_id,
+        key=key,
+    )
 
 
 def _delete_photos(photos: QuerySet[Photo]) -> None:

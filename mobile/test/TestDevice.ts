@@ -77,10 +77,10 @@ export class TestDevice {
 
   /** Stores the server's account as signed in, and opens it without background jobs. */
   async signIn(onAccountDeleted = () => {}) {
-    const { account, ...credentials } = this.server.createSignInResult();
+    const { account, accessToken, refreshToken } = this.server.createSignInResult();
     await (await loadSignedInAccount(this.services.settingsStorage)).update(() => account);
     const { scope, close } = await openAccount(this.services, account, onAccountDeleted);
-    await scope.credentials.update(() => credentials);
+    await scope.credentials.update(() => ({ accessToken, refreshToken }));
     cleanups.push(close);
     return scope;
   }

@@ -60,7 +60,8 @@ export class FakeServer {
 
   createSignInResult() {
     const { account } = this;
-    return { account, accessToken: `access-${account.id}`, refreshToken: `refresh-${account.id}` };
+    const tokens = { accessToken: `access-${account.id}`, refreshToken: `refresh-${account.id}` };
+    return { account, hasBackup: false, ...tokens };
   }
 
   readonly adapter: AxiosAdapter = async (config) => {
