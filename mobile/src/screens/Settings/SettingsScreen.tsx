@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ReminderSection } from '../../components/reminders/ReminderSection';
 import { Screen, ScreenHeader } from '../../components/ui';
 import { translate } from '../../locales';
 import { AboutSection } from './AboutSection';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen hasTabBar header={<ScreenHeader title={translate('settings.title')} />}>
       <ProfileSection />
+      <ReminderSection />
       <AudioDefaultSection />
       <AppearanceSection />
       <AiConsentSection />
