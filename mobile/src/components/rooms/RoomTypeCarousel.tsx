@@ -18,24 +18,39 @@ import { getRoomTypeName } from './RoomSuggestions';
 
 type RoomTypeCarouselProps = { value: RoomType; onChange: (type: RoomType) => void };
 
+const NAMED_TYPES = ROOM_TYPES.filter((type) => type !== 'generic');
+const MIDDLE_INDEX = Math.ceil(NAMED_TYPES.length / 2);
+/** The default type sits in the middle, so the carousel opens with a picture on each side. */
+const ORDERED_TYPES: RoomType[] = [
+  ...NAMED_TYPES.slice(0, MIDDLE_INDEX),
+  'generic',
+  ...NAMED_TYPES.slice(MIDDLE_INDEX),
+];
 const ITEM_WIDTH = 136;
-const LAST_INDEX = ROOM_TYPES.length - 1;
+const LAST_INDEX = ORDERED_TYPES.length - 1;
 const PAN_THRESHOLD = 10;
 /** How far a flick carries, as seconds of travel at its release velocity. */
 const FLICK_SECONDS = 0.15;
 
 export function RoomTypeCarousel({ value, onChange }: RoomTypeCarouselProps): ReactElement {
   const { colors } = useTheme();
-  const selectedIndex = ROOM_TYPES.indexOf(value);
+  const selectedIndex = ORDERED_TYPES.indexOf(value);
   const position = useSharedValue(selectedIndex);
+  // A picture moves with the finger, so the end of a pan can also register as a press on it.
+  const hasPanned = useSharedValue(false);
   useEffect(
     () => position.set(withSpring(selectedIndex, motion.spring)),
     [position, selectedIndex],
   );
 
   function selectIndex(index: number): void {
-    const type = ROOM_TYPES[index];
+    const type = ORDERED_TYPES[index];
     if (type) onChange(type);
+  }
+
+  function selectPressedType(type: RoomType): void {
+    if (!hasPanned.get()) onChange(type);
+    hasPanned.set(false);
   }
 
   const panGesture = usePanGesture({
@@ -43,6 +58,7 @@ export function RoomTypeCarousel({ value, onChange }: RoomTypeCarouselProps): Re
     failOffsetY: [-PAN_THRESHOLD, PAN_THRESHOLD],
     onUpdate: ({ changeX }) => {
       'worklet';
+      hasPanned.set(true);
       position.set(clamp(position.get() - changeX / ITEM_WIDTH, 0, LAST_INDEX));
     },
     onDeactivate: ({ velocityX }) => {
@@ -66,13 +82,14 @@ export function RoomTypeCarousel({ value, onChange }: RoomTypeCarouselProps): Re
             aria-label={translate('rooms.pictureLabel')}
             style={[styles.track, trackStyle]}
           >
-            {ROOM_TYPES.map((type) => (
+            {ORDERED_TYPES.map((type) => (
               <Touchable
                 key={type}
                 role="radio"
                 aria-label={translate('rooms.pictureOption', { name: getRoomTypeName(type) })}
                 aria-checked={type === value}
-                onPress={() => onChange(type)}
+                onPressIn={() => hasPanned.set(false)}
+                onPress={() => selectPressedType(type)}
                 style={[styles.item, type === value && { borderColor: colors.accent }]}
               >
                 <RoomImage icon={type} state={1} style={styles.image} />
@@ -106,7 +123,7 @@ export function RoomTypeCarousel({ value, onChange }: RoomTypeCarouselProps): Re
 
 const styles = StyleSheet.create({
   viewport: { alignItems: 'center', overflow: 'hidden', marginHorizontal: -spacing.screenInset },
-  track: { flexDirection: 'row', width: ITEM_WIDTH * ROOM_TYPES.length },
+  track: { flexDirection: 'row', width: ITEM_WIDTH * ORDERED_TYPES.length },
   item: {
     width: ITEM_WIDTH,
     padding: 3,

@@ -13,11 +13,9 @@ export const home = {
   streakLabel: 'Weekly streak, %{streak}',
   firstRoomPrompt: 'Let’s add your first room',
   describeChore: 'What needs cleaning?',
-  resumeTitle: 'Pick up where you left off',
-  resumeStep: 'step %{stepNumber} of %{stepCount}',
+  resumePrompt: 'Pick up where you left off',
   resume: 'Resume',
-  remainderTitle: 'Finish the rest?',
-  remainingSteps: { one: '1 step to go', other: '%{count} steps to go' },
+  remainderPrompt: { one: 'Finish the last step?', other: 'Finish the last %{count} steps?' },
   remainderStart: 'Start the rest of %{title}',
   remainderDismiss: 'No thanks',
 };

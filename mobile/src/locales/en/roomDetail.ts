@@ -18,8 +18,9 @@ export const roomDetail = {
   regeneratePlan: 'Regenerate steps',
   regeneratePlanHint: 'Same title and history, fresh steps',
   deletePlan: 'Delete plan',
-  deletePlanMessage: 'Its steps go. Any times you did it stay in this room’s history.',
+  deletePlanMessage:
+    'The plan and its steps go. Every time you finished it stays in this room’s history.',
   history: 'History',
-  noHistory: 'Each chore you finish here is remembered.',
+  noHistory: 'Chores you finish in this room will show up here.',
   deletedPlan: 'Deleted plan',
 };

@@ -10,7 +10,7 @@ type DollhouseViewportProps = Omit<ComponentProps<typeof Dollhouse>, 'width'>;
 /** Below this height, as with large type, the whole screen scrolls. */
 const MIN_HEIGHT = 180;
 /** A house that fits only below this fraction of the width is too small to read, so it scrolls. */
-const MIN_WIDTH_FRACTION = 0.6;
+const MIN_WIDTH_FRACTION = 0.55;
 const TRANSPARENT_ALPHA = '00';
 
 /** Fills the height that the rest of Home leaves, so no number of rooms moves the actions. */
@@ -20,18 +20,20 @@ export function DollhouseViewport(props: DollhouseViewportProps): ReactElement {
     width: 0,
     height: 0,
   });
-  const fittedWidth = Math.min(width, height * getDollhouseAspectRatio(props.rooms.length));
-  // One floor always fits: a scrolling house would show little more than its roof.
-  const isScrollable =
-    fittedWidth < width * MIN_WIDTH_FRACTION && fittedWidth < height * getDollhouseAspectRatio(1);
+  const aspectRatio = getDollhouseAspectRatio(props.rooms.length);
+  const maxHeight = Math.max(MIN_HEIGHT, width / aspectRatio + spacing.xl);
+  const fittedWidth = Math.min(width, height * aspectRatio);
+  const isScrollable = fittedWidth < width * MIN_WIDTH_FRACTION;
   const transparentBackground = `${colors.background}${TRANSPARENT_ALPHA}`;
 
   return (
-    <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.viewport}>
+    <View
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      style={[styles.viewport, { maxHeight }]}
+    >
       <ScrollView
         nestedScrollEnabled
         scrollEnabled={isScrollable}
-        showsVerticalScrollIndicator={false}
         style={StyleSheet.absoluteFill}
         contentContainerStyle={[styles.content, isScrollable && styles.scrollingContent]}
       >

@@ -64,6 +64,6 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  content: { justifyContent: 'center', gap: spacing.sm },
   actions: { gap: spacing.xxs },
 });

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import { RowActions } from '../../components/RowActions';
 import { useSessionLauncher } from '../../components/session/SessionLauncherProvider';
-import { ListRow } from '../../components/ui';
+import { ListRow, RowIcon } from '../../components/ui';
 import { useErrorToast } from '../../components/useErrorToast';
 import type { Session } from '../../db/sessions';
 import { useDismissRemainderOffer } from '../../hooks/sessions';
 import { translate } from '../../locales';
-import { joinFacts } from '../../locales/format';
 
 type RemainderOfferRowProps = { session: Session };
 
@@ -19,8 +18,9 @@ export function RemainderOfferRow({ session }: RemainderOfferRowProps): ReactEle
 
   return (
     <ListRow
-      title={translate('home.remainderTitle')}
-      subtitle={joinFacts(session.planTitle, translate('home.remainingSteps', { count }))}
+      leading={<RowIcon name="flag-outline" />}
+      title={session.planTitle}
+      subtitle={translate('home.remainderPrompt', { count })}
       trailing={
         <RowActions
           startLabel={translate('home.remainderStart', { title: session.planTitle })}

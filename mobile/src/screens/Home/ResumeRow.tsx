@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { useSessionLauncher } from '../../components/session/SessionLauncherProvider';
-import { Button, ListRow } from '../../components/ui';
+import { Button, ListRow, RowIcon } from '../../components/ui';
 import type { Session } from '../../db/sessions';
 import { translate } from '../../locales';
-import { joinFacts } from '../../locales/format';
 
 type ResumeRowProps = { session: Session };
 
 export function ResumeRow({ session }: ResumeRowProps): ReactElement {
   const { resumeSession } = useSessionLauncher();
-  const progress = translate('home.resumeStep', {
-    stepNumber: session.outcomes.length + 1,
-    stepCount: session.steps.length,
-  });
 
   return (
     <ListRow
-      title={translate('home.resumeTitle')}
-      subtitle={joinFacts(session.planTitle, progress)}
+      leading={<RowIcon name="play-outline" />}
+      title={session.planTitle}
+      subtitle={translate('home.resumePrompt')}
       trailing={
         <Button
           label={translate('home.resume')}
