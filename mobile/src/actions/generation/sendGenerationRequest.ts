@@ -81,7 +81,15 @@ async function storePlan(
   }
 
   const { title } = content;
-  const draft = { id: requestId, roomId: request.roomId, title, isDraft: true, createdAt: now };
+  const draft = {
+    id: requestId,
+    roomId: request.roomId,
+    title,
+    isDraft: true,
+    createdAt: now,
+    starterId: null,
+    recurrenceDays: null,
+  };
   await saveRecord(executor, 'plan', { ...draft, ...generated }, now);
   return { planId: draft.id, title, isReplacement: false };
 }

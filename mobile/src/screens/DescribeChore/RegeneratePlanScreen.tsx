@@ -1,7 +1,87 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, ScreenHeader } from '../../components/ui';
+import { Companion } from '../../components/companion';
+import { PlanFallbackScreen } from '../../components/generation/PlanFallbackScreen';
+import { Screen, ScreenHeader, Text } from '../../components/ui';
+import { getRegenerationText } from '../../domain/generation';
+import { useAccount } from '../../hooks/account';
+import { useGeneration } from '../../hooks/generation';
+import { usePlan } from '../../hooks/plans';
+import { useRooms } from '../../hooks/rooms';
+import { translate } from '../../locales';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { GenerationFooter } from './GenerationFooter';
+import { GenerationNotice } from './GenerationNotice';
+import { ThinkingScreen } from './ThinkingScreen';
 
-export function RegeneratePlanScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="RegeneratePlan" />}>{null}</Screen>;
+const COMPANION_SIZE = 140;
+
+export function RegeneratePlanScreen({
+  navigation,
+  route,
+}: StackScreenProps<'RegeneratePlan'>): ReactElement {
+  const { isPro } = useAccount();
+  const planQuery = usePlan(route.params.planId);
+  const roomsQuery = useRooms();
+  const generation = useGeneration(showPlan);
+
+  function showPlan(planId: string): void {
+    navigation.popTo('PlanPreview', { planId });
+  }
+
+  const plan = planQuery.data;
+  const room = roomsQuery.data?.find(({ id }) => id === plan?.roomId);
+  if (!plan || !room) return <PlanFallbackScreen queries={[planQuery, roomsQuery]} />;
+
+  if (generation.isPending) {
+    return (
+      <ThinkingScreen
+        subject={plan.title}
+        onCancel={navigation.goBack}
+        onWriteManually={() => showPlan(plan.id)}
+      />
+    );
+  }
+
+  const input = { roomId: room.id, planId: plan.id, text: getRegenerationText(plan, room.name) };
+  return (
+    <Screen
+      hasGradient
+      header={<ScreenHeader onClose={navigation.goBack} />}
+      footer={
+        <GenerationFooter
+          label={translate('generation.regenerate.submit')}
+          isDisabled={generation.blocker !== null}
+          onPress={() => void generation.start(input)}
+        />
+      }
+    >
+      <View style={styles.introduction}>
+        <Companion pose="idle" size={COMPANION_SIZE} />
+        <Text variant="title" align="center">
+          {translate('generation.regenerate.title', { title: plan.title })}
+        </Text>
+        <Text tone="secondary" align="center">
+          {translate(isPro ? 'generation.regenerate.proMessage' : 'generation.regenerate.message')}
+        </Text>
+      </View>
+      <GenerationNotice
+        generation={generation}
+        invalidOutputKey="generation.problem.invalidSteps"
+        onWriteManually={() => showPlan(plan.id)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+});

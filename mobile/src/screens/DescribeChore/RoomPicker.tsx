@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RoomSheet } from '../../components/rooms/RoomSheet';
+import { RoomSuggestions } from '../../components/rooms/RoomSuggestions';
+import { Chip, ChipGroup, SectionHeader, Text, useAnnouncement } from '../../components/ui';
+import type { Room } from '../../db/rooms';
+import { translate } from '../../locales';
+import { spacing } from '../../theme';
+
+type RoomPickerProps = {
+  rooms: Room[];
+  roomId: string | null;
+  error: string | null;
+  onChange: (roomId: string | null) => void;
+};
+
+export function RoomPicker({ rooms, roomId, error, onChange }: RoomPickerProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useAnnouncement(error);
+  const addChip = (
+    <Chip icon="add" label={translate('generation.addRoom')} onPress={() => setIsSheetOpen(true)} />
+  );
+
+  return (
+    <View style={styles.picker}>
+      <SectionHeader title={translate('generation.room')} />
+      {error && (
+        <Text role="alert" variant="secondary" tone="error">
+          {error}
+        </Text>
+      )}
+      {rooms.length === 0 && <RoomSuggestions rooms={rooms} onCreate={onChange} />}
+      <ChipGroup
+        label={translate('generation.room')}
+        options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
+        value={roomId}
+        onChange={onChange}
+        trailing={addChip}
+      />
+      <RoomSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} onCreate={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.xs },
+});
