@@ -3,6 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Confetti } from '../../components/dollhouse';
+import { NewLetterRow } from '../../components/letters/NewLetterRow';
+import { ReminderOfferRow } from '../../components/reminders/ReminderOfferRow';
 import { SessionLoader } from '../../components/session/SessionLoader';
 import { Button, Screen } from '../../components/ui';
 import { translate } from '../../locales';
@@ -35,6 +37,8 @@ export function CelebrationScreen({
             <RoomComparison session={session} />
             <View>
               <StreakRow />
+              <NewLetterRow sessionId={session.id} />
+              <ReminderOfferRow sessionId={session.id} />
             </View>
           </Screen>
           <Confetti />
