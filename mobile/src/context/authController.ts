@@ -52,6 +52,12 @@ export function createAuthController(services: Services): AuthController {
     await closingHandle?.close();
   }
 
+  /** `dispose` only closes the scope, because reminders must outlive the running app. */
+  async function closeScopeAndCancelReminders(): Promise<void> {
+    await closeScope();
+    await services.reminders.replaceSchedule([]).catch(console.error);
+  }
+
   async function enterAccount(scope: AccountScope): Promise<void> {
     await expireOpenSession(scope);
     const openSession = await scope.database.read(findOpenSession);
@@ -63,8 +69,7 @@ export function createAuthController(services: Services): AuthController {
   async function leaveAccount(scope: AccountScope): Promise<void> {
     await storeSignedInAccount(null);
     state.set({ status: 'signedOut' });
-    await closeScope();
-    await services.reminders.replaceSchedule([]).catch(console.error);
+    await closeScopeAndCancelReminders();
     const credentials = scope.credentials.get();
     await scope.credentials.erase();
     if (credentials !== null) {
@@ -109,8 +114,12 @@ export function createAuthController(services: Services): AuthController {
     return mutex.runExclusive(async () => {
       if (handle?.scope.accountId !== accountId) return;
       const { scope } = handle;
-      await leaveAccount(scope);
+      state.set({ status: 'signedOut' });
+      await closeScopeAndCancelReminders();
+      // The sign-in is removed last: after an interruption, the next launch repeats the erasure.
       await eraseAccountData(scope);
+      await storeSignedInAccount(null);
+      await scope.credentials.erase();
     });
   }
 
