@@ -6,6 +6,7 @@ import m0001 from './0001_add_check_ins_and_recurrence.sql';
 import m0002 from './0002_create_generation_requests.sql';
 import m0003 from './0003_add_substep_outcomes.sql';
 import m0004 from './0004_create_letters.sql';
+import m0005 from './0005_create_photos.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_create_letters.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

@@ -1,0 +1,168 @@
+import { and, count, eq, gte, isNull, lt, notInArray, or, sql, type SQL } from 'drizzle-orm';
+
+import { MAX_UPLOAD_ATTEMPTS, type PhotoAddress, type PhotoSlot } from '../domain/photo';
+import type { Executor } from './database';
+import { pendingUploads, photos, stagedPhotos } from './schema/photos';
+import { remainderOffers, sessions } from './schema/sessions';
+
+export type Photo = typeof photos.$inferSelect;
+export type SessionPhoto = Photo & { hasUploadFailed: boolean };
+export type SessionPhotos = Partial<Record<PhotoSlot, SessionPhoto>>;
+export type PendingUpload = typeof pendingUploads.$inferSelect & { roomId: string };
+
+const IS_UPLOADABLE = and(
+  eq(sessions.id, pendingUploads.sessionId),
+  eq(sessions.state, 'completed'),
+);
+
+function matchAddress(
+  table: typeof photos | typeof pendingUploads,
+  { sessionId, slot }: PhotoAddress,
+): SQL | undefined {
+  return and(eq(table.sessionId, sessionId), eq(table.slot, slot));
+}
+
+export async function findSessionPhotos(
+  executor: Executor,
+  sessionId: string,
+): Promise<SessionPhotos> {
+  const rows = await executor
+    .select({ photo: photos, attempts: pendingUploads.attempts })
+    .from(photos)
+    .leftJoin(
+      pendingUploads,
+      and(eq(pendingUploads.sessionId, photos.sessionId), eq(pendingUploads.slot, photos.slot)),
+    )
+    .where(eq(photos.sessionId, sessionId));
+  return Object.fromEntries(
+    rows.map(({ photo, attempts }) => [
+      photo.slot,
+      { ...photo, hasUploadFailed: (attempts ?? 0) >= MAX_UPLOAD_ATTEMPTS },
+    ]),
+  );
+}
+
+/** Fills a slot with a local file, or empties it if `fileId` is null, and queues the change. */
+export async function setPhoto(
+  executor: Executor,
+  { sessionId, slot }: PhotoAddress,
+  fileId: string | null,
+): Promise<void> {
+  await discardPhoto(executor, { sessionId, slot });
+  // The new row takes a new id, so the result of an upload in flight cannot acknowledge it.
+  await executor.insert(pendingUploads).values({ sessionId, slot, fileId });
+  if (fileId === null) return;
+  await executor.insert(photos).values({ sessionId, slot, fileId, hasLocalFile: true });
+}
+
+/** Empties a slot on this device only. */
+export async function discardPhoto(executor: Executor, address: PhotoAddress): Promise<void> {
+  await executor.delete(photos).where(matchAddress(photos, address));
+  await executor.delete(pendingUploads).where(matchAddress(pendingUploads, address));
+}
+
+/** Spares the session whose remaining steps are on offer: its successor inherits the photo. */
+export async function discardAbandonedPhotos(executor: Executor): Promise<void> {
+  const addresses = await executor
+    .select({ sessionId: pendingUploads.sessionId, slot: pendingUploads.slot })
+    .from(pendingUploads)
+    .innerJoin(sessions, eq(sessions.id, pendingUploads.sessionId))
+    .where(
+      and(
+        eq(sessions.state, 'abandoned'),
+        notInArray(sessions.id, executor.select().from(remainderOffers)),
+      ),
+    );
+  for (const address of addresses) await discardPhoto(executor, address);
+}
+
+/**
+ * Stores the server's version of a slot, unless a local change is pending. A null `key` is a
+ * removal. The session need not have arrived yet, and no file is touched.
+ */
+export async function applyRemotePhoto(
+  executor: Executor,
+  { sessionId, slot, key }: PhotoAddress & { key: string | null },
+): Promise<void> {
+  const address = { sessionId, slot };
+  if ((await executor.$count(pendingUploads, matchAddress(pendingUploads, address))) > 0) return;
+  if (key === null) {
+    await executor.delete(photos).where(matchAddress(photos, address));
+    return;
+  }
+  const remoteFile = { fileId: key, hasLocalFile: false, key };
+  await executor
+    .insert(photos)
+    .values({ ...address, ...remoteFile })
+    .onConflictDoUpdate({
+      target: [photos.sessionId, photos.slot],
+      set: remoteFile,
+      setWhere: sql`${photos.key} is not ${key}`,
+    });
+}
+
+export async function markPhotoDownloaded(executor: Executor, photo: Photo): Promise<void> {
+  await executor
+    .update(photos)
+    .set({ hasLocalFile: true })
+    .where(and(matchAddress(photos, photo), eq(photos.fileId, photo.fileId)));
+}
+
+/** Reads one aggregated row, because this runs after every write. */
+export async function listReferencedFileIds(executor: Executor): Promise<string[]> {
+  const [row] = await executor.values<[string]>(sql`
+    select json_group_array(file_id)
+    from (select file_id from ${photos} union all select file_id from ${stagedPhotos})`);
+  return JSON.parse(row?.[0] ?? '[]') as string[];
+}
+
+/** Counts the uploads and removals that the server lacks, including failed ones. */
+export async function countPendingUploads(executor: Executor): Promise<number> {
+  const query = executor.select({ uploadCount: count() }).from(pendingUploads);
+  return (await query.innerJoin(sessions, IS_UPLOADABLE).get())?.uploadCount ?? 0;
+}
+
+/** Queues every photo whose file is on this device, for a server restored from a backup. */
+export async function requeueLocalPhotos(executor: Executor): Promise<void> {
+  await executor.run(sql`
+    insert or replace into ${pendingUploads} (session_id, slot, file_id)
+    select session_id, slot, file_id from ${photos} where has_local_file`);
+}
+
+/** Removals have no attempt limit, because no screen could offer their Retry. */
+export async function listRetryableUploads(executor: Executor): Promise<PendingUpload[]> {
+  const rows = await executor
+    .select({ upload: pendingUploads, roomId: sessions.roomId })
+    .from(pendingUploads)
+    .innerJoin(sessions, IS_UPLOADABLE)
+    .where(or(isNull(pendingUploads.fileId), lt(pendingUploads.attempts, MAX_UPLOAD_ATTEMPTS)))
+    .orderBy(pendingUploads.id);
+  return rows.map(({ upload, roomId }) => ({ ...upload, roomId }));
+}
+
+/** Dequeues `upload` and stores the server's `key`, unless the slot has changed since. */
+export async function finishUpload(
+  executor: Executor,
+  upload: PendingUpload,
+  key: string | null,
+): Promise<void> {
+  const query = executor.delete(pendingUploads).where(eq(pendingUploads.id, upload.id));
+  if ((await query.returning()).length === 0) return;
+  await executor.update(photos).set({ key }).where(matchAddress(photos, upload));
+}
+
+export async function recordFailedAttempt(
+  executor: Executor,
+  uploadId: number,
+  attempt: Pick<PendingUpload, 'attempts' | 'lastAttemptAt'>,
+): Promise<void> {
+  await executor.update(pendingUploads).set(attempt).where(eq(pendingUploads.id, uploadId));
+}
+
+/** Gives every upload that used all of its attempts a new set of them. */
+export async function resetFailedUploads(executor: Executor): Promise<void> {
+  await executor
+    .update(pendingUploads)
+    .set({ attempts: 0, lastAttemptAt: null })
+    .where(gte(pendingUploads.attempts, MAX_UPLOAD_ATTEMPTS));
+}
