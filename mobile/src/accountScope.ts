@@ -5,6 +5,7 @@ import type { Credentials } from './db/credentials';
 import type { Database } from './db/database';
 import type { PersistedStore } from './db/persistedStore';
 import type { Preferences } from './db/preferences';
+import type { Purchase } from './domain/subscription';
 import type { Services } from './services/types';
 
 /** The resources of one signed-in account. Every action and background job receives it. */
@@ -17,6 +18,7 @@ export interface AccountScope {
   accountCache: PersistedStore<AccountCache>;
   credentials: PersistedStore<Credentials | null>;
   preferences: PersistedStore<Preferences>;
+  purchase: PersistedStore<Purchase | null>;
   /** Aborts at sign-out. */
   signal: AbortSignal;
 }

@@ -15,7 +15,7 @@ export function createAccountFixture(overrides: Partial<Account> = {}): Account 
     createdAt: '2026-12-01T09:00:00Z',
     timezone: systemClock.getTimeZone(),
     isPro: false,
-    proExpiresAt: null,
+    proExpiresAt: overrides.isPro ? '2028-01-13T10:00:00Z' : null,
     aiPlansUsedThisMonth: 0,
     aiPlanLimit: 3,
     monthKey: '2027-01',

@@ -4,6 +4,7 @@ import { loadAccountCache } from '../db/accountCache';
 import { loadCredentials } from '../db/credentials';
 import { openDatabase } from '../db/database';
 import { loadPreferences } from '../db/preferences';
+import { loadPurchase } from '../db/purchase';
 import type { Account } from '../domain/account';
 import type { Services } from '../services/types';
 
@@ -22,10 +23,11 @@ export async function openAccount(
   account: Account,
   onAccountDeleted: () => void,
 ): Promise<AccountHandle> {
-  const [accountCache, credentials, preferences] = await Promise.all([
+  const [accountCache, credentials, preferences, purchase] = await Promise.all([
     loadAccountCache(services.settingsStorage, account),
     loadCredentials(services.secureStorage, account.id),
     loadPreferences(services.settingsStorage, account.id),
+    loadPurchase(services.settingsStorage, account.id),
   ]);
   const connection = await services.sqlite.openDatabase(getDatabaseFileName(account.id));
   const database = await openDatabase(connection);
@@ -41,6 +43,7 @@ export async function openAccount(
       accountCache,
       credentials,
       preferences,
+      purchase,
       signal,
     },
     close() {
@@ -55,4 +58,5 @@ export async function eraseAccountData(scope: AccountScope): Promise<void> {
   await scope.services.sqlite.deleteDatabase(getDatabaseFileName(scope.accountId));
   await scope.accountCache.erase();
   await scope.preferences.erase();
+  await scope.purchase.erase();
 }

@@ -1,13 +1,13 @@
 import type { AccountScope } from '../accountScope';
 import { ApiError } from '../api/apiError';
 import { generateSubsteps } from '../api/substeps';
-import { getCachedAccount } from '../db/accountCache';
 import type { Executor } from '../db/database';
 import { findPlan } from '../db/plans';
 import { findSession, saveSession, type Session } from '../db/sessions';
 import { saveRecord } from '../db/syncedRecords';
 import { getCurrentTask } from '../domain/currentTask';
 import type { Step } from '../domain/plan';
+import { readIsPro } from './entitlement';
 import { saveTransition } from './sessionEvents';
 
 /** Expands the current step of `session`, unless the user passes it while the server answers. */
@@ -30,7 +30,7 @@ async function requestSubsteps(
   { planTitle, steps }: Session,
   stepIndex: number,
 ): Promise<string[] | null> {
-  const { isPro } = getCachedAccount(scope.accountCache.get());
+  const isPro = readIsPro(scope);
   const { hasAiConsent } = scope.preferences.get();
   if (!isPro || !hasAiConsent || !scope.services.network.isOnline.get()) return null;
   try {

@@ -20,6 +20,8 @@ export type StackRoutes = {
   Session: { sessionId: string };
   Letter: { letterId: string };
   Celebration: { sessionId: string };
+  /** `roomId` is the room in which the `planLimit` Paywall offers starter plans. */
+  Paywall: { reason: 'planLimit' | 'voice' | 'settings'; roomId?: string };
 };
 
 export type StackScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
