@@ -263,6 +263,71 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: service_unavailable
+  /export:
+    post:
+      operationId: createExportLink
+      description: Return a link from which a browser downloads the account's data.
+      tags:
+      - export
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportLink'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: rate_limited
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
+  /export/{token}:
+    get:
+      operationId: downloadExport
+      description: Stream a ZIP archive of the account's records and photos.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - export
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_found
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
   /health:
     get:
       operationId: getHealth
@@ -470,7 +535,8 @@ paths:
   /rooms/{room_id}:
     delete:
       operationId: deleteRoom
-      description: Delete the room's photos and refuse later uploads for it. Idempotent.
+      description: Delete the room with its plans, sessions and photos, and refuse
+        later ones. Idempotent.
       parameters:
       - in: path
         name: room_id
@@ -787,6 +853,94 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: store_not_configured, store_unavailable, service_unavailable
+  /sync:
+    get:
+      operationId: pullChanges
+      description: Return the next changes after `cursor`, with the rooms that they
+        belong to.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          default: 0
+      tags:
+      - sync
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PullPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
+    post:
+      operationId: pushChanges
+      description: Store up to 200 changes. Safe to repeat; a refused record does
+        not affect the others.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error, bad_request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: not_authenticated, account_deleted
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: service_unavailable
   /voice/clips:
     post:
       operationId: getVoiceClip
@@ -976,6 +1130,82 @@ components:
       - ambient
       - 'off'
       type: string
+    CheckInRecord:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: date
+        mood:
+          $ref: '#/components/schemas/FivePointScale'
+        note:
+          type: string
+          nullable: true
+          maxLength: 280
+      required:
+      - id
+      - mood
+      - note
+      - updatedAt
+    CheckInRecordRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: date
+        mood:
+          $ref: '#/components/schemas/FivePointScale'
+        note:
+          type: string
+          nullable: true
+          maxLength: 280
+      required:
+      - id
+      - mood
+      - note
+      - updatedAt
+    CleanedDateRecord:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: date
+      required:
+      - id
+      - updatedAt
+    CleanedDateRecordRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: date
+      required:
+      - id
+      - updatedAt
     ConfirmSubscriptionRequest:
       type: object
       properties:
@@ -995,6 +1225,22 @@ components:
       - isRestore
       - receipt
       - store
+    DeletedIds:
+      type: object
+      properties:
+        room:
+          type: array
+          items:
+            type: string
+            format: uuid
+        plan:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - plan
+      - room
     EmailCodeRequest:
       type: object
       properties:
@@ -1046,6 +1292,22 @@ components:
       - store_unavailable
       - service_unavailable
       type: string
+    ExportLink:
+      type: object
+      properties:
+        path:
+          type: string
+          description: Relative to the API address. Valid for 5 minutes.
+      required:
+      - path
+    FivePointScale:
+      enum:
+      - 1
+      - 2
+      - 3
+      - 4
+      - 5
+      type: integer
     GeneratePlanRequest:
       type: object
       properties:
@@ -1146,6 +1408,120 @@ components:
           type: string
       required:
       - status
+    Icon:
+      enum:
+      - kitchen
+      - bathroom
+      - bedroom
+      - living-room
+      - office
+      - laundry
+      - hallway
+      - generic
+      type: string
+    LetterRecord:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          maxLength: 100
+        trigger:
+          $ref: '#/components/schemas/Trigger'
+        templateNumber:
+          $ref: '#/components/schemas/TemplateNumber'
+        sessionId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 4000
+        isRead:
+          type: boolean
+        deliveredOn:
+          type: string
+          format: date
+          nullable: true
+        createdAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+      required:
+      - body
+      - createdAt
+      - deliveredOn
+      - id
+      - isRead
+      - sessionId
+      - templateNumber
+      - title
+      - trigger
+      - updatedAt
+    LetterRecordRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          minLength: 1
+          maxLength: 100
+        trigger:
+          $ref: '#/components/schemas/Trigger'
+        templateNumber:
+          $ref: '#/components/schemas/TemplateNumber'
+        sessionId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        isRead:
+          type: boolean
+        deliveredOn:
+          type: string
+          format: date
+          nullable: true
+        createdAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+      required:
+      - body
+      - createdAt
+      - deliveredOn
+      - id
+      - isRead
+      - sessionId
+      - templateNumber
+      - title
+      - trigger
+      - updatedAt
+    Origin:
+      enum:
+      - generated
+      - manual
+      - starter
+      type: string
     PatchedAccountRequest:
       type: object
       properties:
@@ -1159,6 +1535,23 @@ components:
           type: string
           pattern: ^([01]\d|2[0-3]):[0-5]\d$
           nullable: true
+    PhotoRecord:
+      type: object
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+        slot:
+          $ref: '#/components/schemas/Slot'
+        key:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null after the photo was removed.
+      required:
+      - key
+      - sessionId
+      - slot
     PhotoUploadRequest:
       type: object
       properties:
@@ -1172,6 +1565,123 @@ components:
       required:
       - file
       - roomId
+    PlanRecord:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: uuid
+        roomId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 60
+        sourcePrompt:
+          type: string
+          maxLength: 300
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepRecord'
+          maxItems: 15
+          minItems: 1
+        origin:
+          $ref: '#/components/schemas/Origin'
+        starterId:
+          type: string
+          nullable: true
+          maxLength: 100
+        recurrenceDays:
+          type: integer
+          maximum: 366
+          minimum: 1
+          nullable: true
+        isDraft:
+          type: boolean
+        createdAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - isDraft
+      - origin
+      - recurrenceDays
+      - roomId
+      - sourcePrompt
+      - starterId
+      - steps
+      - title
+      - updatedAt
+    PlanRecordRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: uuid
+        roomId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        sourcePrompt:
+          type: string
+          minLength: 1
+          maxLength: 300
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepRecordRequest'
+          maxItems: 15
+          minItems: 1
+        origin:
+          $ref: '#/components/schemas/Origin'
+        starterId:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 100
+        recurrenceDays:
+          type: integer
+          maximum: 366
+          minimum: 1
+          nullable: true
+        isDraft:
+          type: boolean
+        createdAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - id
+      - isDraft
+      - origin
+      - recurrenceDays
+      - roomId
+      - sourcePrompt
+      - starterId
+      - steps
+      - title
+      - updatedAt
     PlanReportRequest:
       type: object
       properties:
@@ -1199,6 +1709,116 @@ components:
       - steps
       - text
       - title
+    PullPage:
+      type: object
+      properties:
+        syncEpoch:
+          type: string
+          format: uuid
+          description: When it changes, reset the cursor and push everything again.
+        cursor:
+          type: integer
+          description: The `cursor` of the next request.
+        latestRevision:
+          type: integer
+        hasMore:
+          type: boolean
+        records:
+          $ref: '#/components/schemas/PulledRecords'
+        deletedIds:
+          $ref: '#/components/schemas/DeletedIds'
+      required:
+      - cursor
+      - deletedIds
+      - hasMore
+      - latestRevision
+      - records
+      - syncEpoch
+    PulledRecords:
+      type: object
+      properties:
+        room:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoomRecord'
+        plan:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanRecord'
+        session:
+          type: array
+          items:
+            $ref: '#/components/schemas/SessionRecord'
+        cleanedDate:
+          type: array
+          items:
+            $ref: '#/components/schemas/CleanedDateRecord'
+        checkIn:
+          type: array
+          items:
+            $ref: '#/components/schemas/CheckInRecord'
+        letter:
+          type: array
+          items:
+            $ref: '#/components/schemas/LetterRecord'
+        photo:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhotoRecord'
+    PushRequest:
+      type: object
+      properties:
+        records:
+          $ref: '#/components/schemas/PushedRecordsRequest'
+        deletedPlanIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - deletedPlanIds
+      - records
+    PushResult:
+      type: object
+      properties:
+        syncEpoch:
+          type: string
+          format: uuid
+          description: When it changes, reset the cursor and push everything again.
+        refusals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Refusal'
+      required:
+      - refusals
+      - syncEpoch
+    PushedRecordsRequest:
+      type: object
+      properties:
+        room:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoomRecordRequest'
+        plan:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanRecordRequest'
+        session:
+          type: array
+          items:
+            $ref: '#/components/schemas/SessionRecordRequest'
+        cleanedDate:
+          type: array
+          items:
+            $ref: '#/components/schemas/CleanedDateRecordRequest'
+        checkIn:
+          type: array
+          items:
+            $ref: '#/components/schemas/CheckInRecordRequest'
+        letter:
+          type: array
+          items:
+            $ref: '#/components/schemas/LetterRecordRequest'
     RefreshTokenRequest:
       type: object
       properties:
@@ -1208,6 +1828,30 @@ components:
           maxLength: 2048
       required:
       - refreshToken
+    Refusal:
+      type: object
+      properties:
+        kind:
+          type: string
+        id:
+          type: string
+        code:
+          $ref: '#/components/schemas/RefusalCode'
+        message:
+          type: string
+          description: For developers.
+      required:
+      - code
+      - id
+      - kind
+      - message
+    RefusalCode:
+      enum:
+      - invalid_record
+      - room_deleted
+      - room_missing
+      - record_limit_exceeded
+      type: string
     ReportReason:
       enum:
       - unsafe
@@ -1215,6 +1859,241 @@ components:
       - unhelpful
       - other
       type: string
+    RoomRecord:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 40
+        icon:
+          $ref: '#/components/schemas/Icon'
+        createdAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - icon
+      - id
+      - name
+      - updatedAt
+    RoomRecordRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        icon:
+          $ref: '#/components/schemas/Icon'
+        createdAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+      required:
+      - createdAt
+      - icon
+      - id
+      - name
+      - updatedAt
+    SessionRecord:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: uuid
+        roomId:
+          type: string
+          format: uuid
+        planId:
+          type: string
+          maxLength: 100
+        planTitle:
+          type: string
+          maxLength: 60
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepRecord'
+          maxItems: 15
+          minItems: 1
+        outcomes:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepOutcome'
+          maxItems: 15
+        substepOutcomes:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepOutcome'
+          nullable: true
+          maxItems: 4
+        state:
+          $ref: '#/components/schemas/State'
+        audioMode:
+          $ref: '#/components/schemas/AudioMode'
+        initialHouseState:
+          $ref: '#/components/schemas/FivePointScale'
+        initialRoomState:
+          $ref: '#/components/schemas/FivePointScale'
+        activeDurationMs:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        startedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        lastActionAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        endedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        completedOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - activeDurationMs
+      - audioMode
+      - completedOn
+      - endedAt
+      - id
+      - initialHouseState
+      - initialRoomState
+      - lastActionAt
+      - outcomes
+      - planId
+      - planTitle
+      - roomId
+      - startedAt
+      - state
+      - steps
+      - substepOutcomes
+      - updatedAt
+    SessionRecordRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
+        id:
+          type: string
+          format: uuid
+        roomId:
+          type: string
+          format: uuid
+        planId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        planTitle:
+          type: string
+          minLength: 1
+          maxLength: 60
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepRecordRequest'
+          maxItems: 15
+          minItems: 1
+        outcomes:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepOutcome'
+          maxItems: 15
+        substepOutcomes:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepOutcome'
+          nullable: true
+          maxItems: 4
+        state:
+          $ref: '#/components/schemas/State'
+        audioMode:
+          $ref: '#/components/schemas/AudioMode'
+        initialHouseState:
+          $ref: '#/components/schemas/FivePointScale'
+        initialRoomState:
+          $ref: '#/components/schemas/FivePointScale'
+        activeDurationMs:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        startedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        lastActionAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        endedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        completedOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - activeDurationMs
+      - audioMode
+      - completedOn
+      - endedAt
+      - id
+      - initialHouseState
+      - initialRoomState
+      - lastActionAt
+      - outcomes
+      - planId
+      - planTitle
+      - roomId
+      - startedAt
+      - state
+      - steps
+      - substepOutcomes
+      - updatedAt
     SignInResult:
       type: object
       properties:
@@ -1224,10 +2103,71 @@ components:
           type: string
         account:
           $ref: '#/components/schemas/Account'
+        hasBackup:
+          type: boolean
+          readOnly: true
+          description: Whether a pull returns anything.
       required:
       - accessToken
       - account
+      - hasBackup
       - refreshToken
+    Slot:
+      enum:
+      - before
+      - after
+      type: string
+    State:
+      enum:
+      - completed
+      - abandoned
+      type: string
+    StepOutcome:
+      enum:
+      - done
+      - skipped
+      type: string
+    StepRecord:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 200
+          minLength: 1
+        estMinutes:
+          type: integer
+          maximum: 60
+          minimum: 1
+        substeps:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          maxItems: 4
+      required:
+      - estMinutes
+      - text
+    StepRecordRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        estMinutes:
+          type: integer
+          maximum: 60
+          minimum: 1
+        substeps:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          maxItems: 4
+      required:
+      - estMinutes
+      - text
     Store:
       enum:
       - app_store
@@ -1242,6 +2182,22 @@ components:
           description: Differs for every upload.
       required:
       - key
+    TemplateNumber:
+      enum:
+      - 1
+      - 2
+      - 3
+      - 4
+      - 5
+      - 6
+      type: integer
+    Trigger:
+      enum:
+      - firstClean
+      - comeback
+      - streak
+      - roomDone
+      type: string
     VerifyEmailRequest:
       type: object
       properties:

@@ -27,7 +27,7 @@ ENDED_SESSION_STATES = ("completed", "abandoned")
 STEP_OUTCOMES = ("done", "skipped")
 LETTER_TRIGGERS = ("firstClean", "comeback", "streak", "roomDone")
 LETTER_TEMPLATE_NUMBERS = (1, 2, 3, 4, 5, 6)
-FIVE_POINT_SCALE = (1, 2, 3, 4, 5)
+FIVE_POINT_SCALE = [(value, value) for value in range(1, 6)]
 
 
 class MillisecondsField(serializers.IntegerField):
