@@ -11,7 +11,7 @@ export const settings = {
   audioModes: { voice: 'Voice', ambient: 'Ambient', off: 'Off' },
   audioHints: {
     voice: 'Tuft reads each step aloud.',
-    ambient: 'Soft background sound that mixes with your own audio.',
+    ambient: 'Soft sound that mixes with your own audio.',
     off: 'Sessions start in silence.',
   },
 
