@@ -12,6 +12,8 @@ export const typography = {
   title: { fontFamily: 'GabaritoExtraBold', fontSize: 30, lineHeight: 36, letterSpacing: -0.3 },
   step: { fontFamily: 'GabaritoExtraBold', fontSize: 32, lineHeight: 37, letterSpacing: -0.3 },
   section: { fontFamily: 'GabaritoBold', fontSize: 21, lineHeight: 26 },
+  letterTitle: { fontFamily: 'GabaritoExtraBold', fontSize: 25, lineHeight: 30 },
+  letterBody: { fontSize: 17, lineHeight: 26 },
   lead: { fontSize: 20, lineHeight: 27 },
   row: { fontSize: 17, lineHeight: 22 },
   rowStrong: { fontSize: 17, lineHeight: 22, fontWeight: '600' },

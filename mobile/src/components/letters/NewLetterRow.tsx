@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useLetters } from '../../hooks/letters';
 import { translate } from '../../locales';
-import { ListRow, RowIcon } from '../ui';
+import { Icon, ListRow } from '../ui';
 
 type NewLetterRowProps = { sessionId: string };
 
@@ -15,7 +15,7 @@ export function NewLetterRow({ sessionId }: NewLetterRowProps): ReactElement | n
   if (letter === undefined) return null;
   return (
     <ListRow
-      leading={<RowIcon name={letter.isRead ? 'mail-open-outline' : 'mail-outline'} />}
+      leading={<Icon name={letter.isRead ? 'mail-open-outline' : 'mail'} tone="accent" />}
       title={translate('letters.arrived')}
       subtitle={letter.title}
       onPress={() => navigation.navigate('Letter', { letterId: letter.id })}

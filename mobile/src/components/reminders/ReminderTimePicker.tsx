@@ -52,15 +52,18 @@ function TimeSheet(props: ReminderTimePickerProps): ReactElement {
     onClose();
   }
 
+  function confirmDraft(): unknown {
+    setDraftTime(null);
+    return onSelect(time);
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
       onClose={discardDraft}
       canDragContent={false}
       title={translate('reminders.pickerTitle')}
-      footer={
-        <Button label={translate('reminders.pickerConfirm')} onPress={() => onSelect(time)} />
-      }
+      footer={<Button label={translate('reminders.pickerConfirm')} onPress={confirmDraft} />}
     >
       <Text tone="secondary">{translate('reminders.pickerMessage')}</Text>
       <View style={styles.picker}>

@@ -24,7 +24,7 @@ export const letterTemplates = {
     3: {
       title: 'So that’s how you do it',
       opening:
-        'Our first job together: “%{chore}” on location in “%{room}” with %{steps} done by you and supervision by me.',
+        'So “%{chore}” was our first job together, and “%{room}” had the honor of hosting. You did %{steps}. I supervised.',
       middle:
         'You didn’t have to feel ready, or do the whole home. You did the thing in front of you, and that turns out to be the entire trick.',
       closing: 'I held the broom throughout. I think we can agree it helped.',
@@ -60,7 +60,7 @@ export const letterTemplates = {
       opening:
         'I heard footsteps in “%{room}” and both my ears went up. Then you did %{steps} of “%{chore}” as if it were nothing.',
       middle:
-        'It wasn’t nothing. Starting from still is the hardest kind of starting, and you did it anyway.',
+        'It wasn’t nothing. Starting from a standstill is the hardest kind of starting, and you did it anyway.',
       closing: 'No need to explain a thing. I had a wonderful nap in a mitten.',
     },
     2: {
@@ -106,7 +106,8 @@ export const letterTemplates = {
   streak: {
     1: {
       title: 'You keep showing up',
-      opening: 'You did %{steps} of “%{chore}” over in “%{room}” and that made %{weeks} in a row.',
+      opening:
+        'You did %{steps} of “%{chore}” while I cheered from a corner of “%{room}” in a small voice. That made %{weeks} in a row.',
       middle:
         'A week with one small job in it counts exactly as much as a big one. I checked the rules. I also wrote them.',
       closing: 'I sat there afterward and admired your work until my foot fell asleep.',
@@ -114,7 +115,7 @@ export const letterTemplates = {
     2: {
       title: 'That makes %{weeks}',
       opening:
-        'I keep a tally behind the wall in “%{room}” and your %{steps} of “%{chore}” brought it to %{weeks} running.',
+        'Somewhere in “%{room}” is a wall where I keep a tally. When you did %{steps} of “%{chore}” I got to add a mark: %{weeks} running.',
       middle:
         'Those weeks weren’t all alike, and you found a little room in each of them. They’re yours to keep, whatever comes next.',
       closing: 'The tally is in chalk. So, now, is most of my face.',
@@ -122,7 +123,7 @@ export const letterTemplates = {
     3: {
       title: 'A scientific finding',
       opening:
-        'After %{weeks} of study, I can report that you cleaned in every one. The latest evidence is “%{chore}” (%{steps}, observed in “%{room}”).',
+        'After %{weeks} of study, I can report that you cleaned in every one. The latest evidence is “%{chore}” (%{steps}, observed in “%{room}” by me).',
       middle:
         'My conclusion is that you’re someone who does this. Not perfectly, not all day, just really.',
       closing: 'The paper was reviewed by a moth. He ate the best part.',
@@ -156,7 +157,7 @@ export const letterTemplates = {
     1: {
       title: 'A postcard for you',
       opening:
-        'Greetings from “%{room}” where I am taking a short holiday. I came as soon as I heard about your %{steps} of “%{chore}” here.',
+        'Greetings from “%{room}” (I’m here on vacation). I booked as soon as I heard what %{steps} of “%{chore}” had done for the place.',
       middle:
         'Some rooms are harder to walk into than others. You walked in, and left it nicer than you found it.',
       closing: 'The views are excellent. Wish you were here, which, conveniently, you are.',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Confetti } from '../../components/dollhouse';
 import { NewLetterRow } from '../../components/letters/NewLetterRow';
-import { ReminderOfferRow } from '../../components/reminders/ReminderOfferRow';
+import { ReminderOffer } from '../../components/reminders/ReminderOffer';
 import { SessionLoader } from '../../components/session/SessionLoader';
 import { Button, Screen } from '../../components/ui';
 import { translate } from '../../locales';
@@ -30,7 +30,12 @@ export function CelebrationScreen({
         <View style={styles.container}>
           <Screen
             hasGradient
-            footer={<Button label={translate('celebration.goHome')} onPress={showHome} />}
+            footer={
+              <>
+                <Button label={translate('celebration.goHome')} onPress={showHome} />
+                <ReminderOffer sessionId={session.id} />
+              </>
+            }
             contentStyle={styles.content}
           >
             <CelebrationHeader session={session} />
@@ -38,7 +43,6 @@ export function CelebrationScreen({
             <View>
               <StreakRow />
               <NewLetterRow sessionId={session.id} />
-              <ReminderOfferRow sessionId={session.id} />
             </View>
           </Screen>
           <Confetti />

@@ -30,12 +30,12 @@ function LetterContent({ letter }: { letter: DeliveredLetter }): ReactElement {
       <View style={[styles.card, { backgroundColor: colors.surface }]}>
         <View style={styles.heading}>
           <Text variant="secondary">{formatLongDate(letter.deliveredOn)}</Text>
-          <Text variant="section" style={styles.title}>
+          <Text variant="letterTitle" role="heading">
             {letter.title}
           </Text>
         </View>
         {letter.body.split('\n').map((paragraph) => (
-          <Text key={paragraph} variant="row" selectable style={styles.paragraph}>
+          <Text key={paragraph} variant="letterBody" selectable>
             {paragraph}
           </Text>
         ))}
@@ -62,9 +62,7 @@ export function LetterScreen({ navigation, route }: StackScreenProps<'Letter'>):
 }
 
 const styles = StyleSheet.create({
-  companion: { alignItems: 'center', marginTop: -spacing.xs },
+  companion: { alignItems: 'center' },
   card: { gap: spacing.md, padding: spacing.xl, borderRadius: radii.card },
   heading: { gap: spacing.xxs },
-  title: { fontSize: 25, lineHeight: 30 },
-  paragraph: { lineHeight: 26 },
 });

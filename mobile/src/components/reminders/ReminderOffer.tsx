@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 
 import { useHasReminderOffer, useReminderTimeLabel } from '../../hooks/reminders';
 import { translate } from '../../locales';
-import { ListRow, RowIcon } from '../ui';
+import { Button } from '../ui';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderTimePicker } from './ReminderTimePicker';
 import { useReminderEditor } from './useReminderEditor';
 
-type ReminderOfferRowProps = { sessionId: string };
+type ReminderOfferProps = { sessionId: string };
 
-/** Offers reminders on the first celebration. Ignoring the row declines the offer. */
-export function ReminderOfferRow({ sessionId }: ReminderOfferRowProps): ReactElement | null {
+/** Offers reminders on the first celebration. Ignoring the button declines the offer. */
+export function ReminderOffer({ sessionId }: ReminderOfferProps): ReactElement | null {
   const hasOffer = useHasReminderOffer(sessionId);
   const time = useReminderTimeLabel();
   const { pickerProps, openPicker, isDeclined } = useReminderEditor();
@@ -22,15 +22,11 @@ export function ReminderOfferRow({ sessionId }: ReminderOfferRowProps): ReactEle
       {isDeclined ? (
         <PermissionNotice />
       ) : (
-        <ListRow
-          leading={<RowIcon name={isAccepted ? 'checkmark' : 'notifications-outline'} />}
-          title={translate(isAccepted ? 'reminders.offerAccepted' : 'reminders.offerTitle', {
-            time,
-          })}
-          subtitle={translate(isAccepted ? 'reminders.offerAcceptedHint' : 'reminders.offerHint')}
+        <Button
+          variant="text"
+          icon={isAccepted ? 'checkmark' : 'notifications-outline'}
+          label={translate(isAccepted ? 'reminders.offerAccepted' : 'reminders.offer', { time })}
           onPress={openPicker}
-          isStrong
-          hasChevron
         />
       )}
       <ReminderTimePicker {...pickerProps} />
