@@ -1,4 +1,4 @@
-import { Button } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { AppleButtonProps, AppleSignInService } from '../../src/services/appleSignIn';
 
@@ -9,7 +9,7 @@ export const APPLE_CREDENTIAL = {
 };
 
 function FakeAppleButton({ onPress }: AppleButtonProps) {
-  return <Button title="Apple" accessibilityLabel="Continue with Apple" onPress={onPress} />;
+  return <Pressable role="button" aria-label="Continue with Apple" onPress={onPress} />;
 }
 
 export function createFakeAppleSignIn() {

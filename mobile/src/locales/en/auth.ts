@@ -36,6 +36,6 @@ export const auth = {
   mailUnavailable: 'We couldn’t send the email just now. Try again in a minute.',
   appleFailed: 'Signing in with Apple didn’t work. Try again, or use your email.',
 
-  requiredMessage: 'Sign in again to get new plans and back up. Everything on this phone is safe.',
+  requiredMessage: 'New plans and backup need a fresh sign-in. Your things are safe.',
   requiredAction: 'Sign in again',
 };

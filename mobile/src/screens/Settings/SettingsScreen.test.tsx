@@ -86,7 +86,7 @@ it('withdraws the AI consent', async () => {
   const app = await renderApp(device);
   await openTab('Settings');
 
-  await fireEvent(screen.getByRole('switch', { name: /Let AI write/ }), 'valueChange', false);
+  await fireEvent(screen.getByLabelText('Let AI write my plans'), 'valueChange', false);
 
   await waitFor(() => expect(app.getScope().preferences.get().hasAiConsent).toBe(false));
 });
