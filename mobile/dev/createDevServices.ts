@@ -8,6 +8,7 @@ import { createBrowserServices } from './browser/createBrowserServices';
 import type { DevSettings } from './devSettings';
 import { addSimulatedTaps } from './simulatedReminderTaps';
 import { createSwitchableNetwork } from './switchableNetwork';
+import { createSwitchablePhotoPicker } from './switchablePhotoPicker';
 
 const DEV_API_PORT = 8000;
 
@@ -24,6 +25,7 @@ export function createDevServices(settings: DevSettings): Services {
     ...deviceServices,
     ...createAdjustableClock(deviceServices, settings),
     ...createSwitchableNetwork(deviceServices, settings),
+    photoPicker: createSwitchablePhotoPicker(deviceServices, settings),
     ...(Platform.OS === 'web' ? createBrowserServices(deviceServices) : {}),
   };
   return { ...services, reminders: addSimulatedTaps(services.reminders) };

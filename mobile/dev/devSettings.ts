@@ -6,6 +6,7 @@ import { loadPersistedStore, type PersistedStore } from '../src/db/persistedStor
 const devSettingsSchema = v.object({
   clockOffsetMs: v.optional(v.number(), 0),
   isNetworkCut: v.optional(v.boolean(), false),
+  isPhotoAccessDenied: v.optional(v.boolean(), false),
 });
 
 /** What the dev menu controls. It survives a reload. */

@@ -13,6 +13,7 @@ import { createFakeAppleSignIn } from './fakes/appleSignIn';
 import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeServer } from './fakes/FakeServer';
 import { FakeTimePicker } from './fakes/FakeTimePicker';
+import { FakePhotoServices } from './fakes/photos';
 import { createMemorySqliteDriver } from './fakes/sqlite';
 import { createMemoryStorage } from './fakes/storage';
 
@@ -38,6 +39,7 @@ export class TestDevice {
   readonly isOnline = createObservable(true);
   readonly isForeground = createObservable(true);
   readonly notifications = new FakeNotifications();
+  readonly photos = new FakePhotoServices();
   private nowMs: number;
 
   constructor({ now = DEFAULT_TIME, account }: TestDeviceOptions = {}) {
@@ -59,6 +61,7 @@ export class TestDevice {
       reminders: createReminderService(this.notifications, this),
       systemSettings: { open: jest.fn(async () => {}) },
       timePicker: { Picker: FakeTimePicker, uses24HourClock: jest.fn(() => true) },
+      ...this.photos.services,
       secureStorage: createMemoryStorage(),
       settingsStorage: createMemoryStorage(),
       sqlite: createMemorySqliteDriver(),

@@ -6,6 +6,7 @@ import type { Services } from '../../src/services/types';
 import { browserNotificationDriver } from './browserNotifications';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { fakeAppleSignIn } from './fakeAppleSignIn';
+import { getBrowserPhotoDirectory } from './photoDirectory';
 
 /** Stand-ins for the native modules that the browser preview lacks. */
 export function createBrowserServices({ lifecycle, timePicker }: Services): Partial<Services> {
@@ -15,6 +16,7 @@ export function createBrowserServices({ lifecycle, timePicker }: Services): Part
     reminders: createReminderService(browserNotificationDriver, lifecycle),
     systemSettings: { open: () => Promise.resolve(alert('A phone opens its settings here.')) },
     timePicker: { ...timePicker, Picker: BrowserTimePicker },
+    getPhotoDirectory: getBrowserPhotoDirectory,
     secureStorage: AsyncStorage,
     SheetTextInput: TextInput,
   };

@@ -14,7 +14,7 @@ type DevMenuProps = { settings: DevSettings };
 /** Opens from a thin handle in the screen's right margin. */
 export function DevMenu({ settings }: DevMenuProps): ReactElement {
   const { colors } = useTheme();
-  const { isNetworkCut } = useObservable(settings);
+  const { isNetworkCut, isPhotoAccessDenied } = useObservable(settings);
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -32,6 +32,13 @@ export function DevMenu({ settings }: DevMenuProps): ReactElement {
           value={isNetworkCut}
           onValueChange={(value) =>
             settings.update((current) => ({ ...current, isNetworkCut: value }))
+          }
+        />
+        <SwitchRow
+          title="Deny photo access"
+          value={isPhotoAccessDenied}
+          onValueChange={(value) =>
+            settings.update((current) => ({ ...current, isPhotoAccessDenied: value }))
           }
         />
         <ClockSection settings={settings} />

@@ -56,6 +56,7 @@ export async function openAccount(
 /** Removes everything that a closed account has on this device. */
 export async function eraseAccountData(scope: AccountScope): Promise<void> {
   await scope.services.sqlite.deleteDatabase(getDatabaseFileName(scope.accountId));
+  await scope.services.getPhotoDirectory(scope.accountId).erase();
   await scope.accountCache.erase();
   await scope.preferences.erase();
   await scope.purchase.erase();

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AccountScope } from '../accountScope';
 import { findPlan, type Plan } from '../db/plans';
+import { assignStagedPhoto } from '../db/stagedPhotos';
 import { deleteRecord, saveRecord } from '../db/syncedRecords';
 import { parsePlanContent, type PlanContent } from '../domain/plan';
 
@@ -22,7 +23,10 @@ export async function createPlan(scope: AccountScope, input: PlanInput): Promise
     isDraft: input.isDraft ?? false,
     createdAt: now,
   };
-  await scope.database.write((executor) => saveRecord(executor, 'plan', plan, now));
+  await scope.database.write(async (executor) => {
+    await saveRecord(executor, 'plan', plan, now);
+    await assignStagedPhoto(executor, plan, now);
+  });
   return plan.id;
 }
 

@@ -13,6 +13,7 @@ import {
   setRemainderOffer,
   type Session,
 } from '../db/sessions';
+import { claimStagedPhoto, inheritBeforePhoto } from '../db/stagedPhotos';
 import { saveRecord } from '../db/syncedRecords';
 import { getHouseState } from '../domain/houseState';
 import { toLocalDate } from '../domain/localDate';
@@ -70,6 +71,9 @@ export function startSession(
       },
       now,
     );
+    if (source.type === 'remainder')
+      await inheritBeforePhoto(executor, sessionId, source.sessionId);
+    else await claimStagedPhoto(executor, sessionId, content);
     await setRemainderOffer(executor, null);
     return { status: 'started', sessionId };
   });

@@ -1,7 +1,10 @@
+import { recoverPickedPhoto } from '../actions/photos/edits';
 import { expireOpenSession } from '../actions/sessionEvents';
 import { accountJob } from '../sync/accountJob';
 import { generationJob } from '../sync/generationJob';
 import { letterJob } from '../sync/letterJob';
+import { photoCleanupJob } from '../sync/photoCleanupJob';
+import { photoUploadJob } from '../sync/photoUploadJob';
 import { reminderJob } from '../sync/reminderJob';
 import type { BackgroundJob } from '../sync/scheduler';
 
@@ -12,4 +15,7 @@ export const BACKGROUND_JOBS: BackgroundJob[] = [
   generationJob,
   letterJob,
   reminderJob,
+  { requiresServer: false, run: recoverPickedPhoto },
+  photoCleanupJob,
+  photoUploadJob,
 ];

@@ -20,7 +20,12 @@ export const MAX_UPLOAD_ATTEMPTS = 5;
 
 const MAX_RETRY_DELAY_MS = 8 * millisecondsInHour;
 /** Indexed by the number of failed attempts. */
-const RETRY_DELAYS_MS = [0, millisecondsInMinute, 15 * millisecondsInMinute, 2 * millisecondsInHour];
+const RETRY_DELAYS_MS = [
+  0,
+  millisecondsInMinute,
+  15 * millisecondsInMinute,
+  2 * millisecondsInHour,
+];
 
 export function getPhotoFileName(fileId: string, size: PhotoSize): string {
   return `${fileId}-${size}.jpg`;

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AfterPhotoScreen } from '../screens/AfterPhoto/AfterPhotoScreen';
 import { SignInScreen } from '../screens/Auth/SignInScreen';
 import { CelebrationScreen } from '../screens/Celebration/CelebrationScreen';
 import { DescribeChoreScreen } from '../screens/DescribeChore/DescribeChoreScreen';
@@ -9,6 +10,7 @@ import { LetterScreen } from '../screens/Letters/LetterScreen';
 import { PlanPreviewScreen } from '../screens/PlanPreview/PlanPreviewScreen';
 import { RoomDetailScreen } from '../screens/RoomDetail/RoomDetailScreen';
 import { SessionScreen } from '../screens/Session/SessionScreen';
+import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -20,6 +22,7 @@ export function MainStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
       <Stack.Screen name="Letter" component={LetterScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -29,6 +32,7 @@ export function MainStack(): ReactElement {
       </Stack.Group>
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
         <Stack.Screen name="Session" component={SessionScreen} />
+        <Stack.Screen name="AfterPhoto" component={AfterPhotoScreen} />
         <Stack.Screen name="Celebration" component={CelebrationScreen} />
       </Stack.Group>
     </Stack.Navigator>

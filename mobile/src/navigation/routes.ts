@@ -19,7 +19,9 @@ export type StackRoutes = {
   RegeneratePlan: { planId: string };
   Session: { sessionId: string };
   Letter: { letterId: string };
+  AfterPhoto: { sessionId: string };
   Celebration: { sessionId: string };
+  SessionDetail: { sessionId: string };
   /** `roomId` is the room in which the `planLimit` Paywall offers starter plans. */
   Paywall: { reason: 'planLimit' | 'voice' | 'settings'; roomId?: string };
 };

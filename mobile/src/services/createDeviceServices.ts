@@ -11,7 +11,10 @@ import { setNativeColorScheme } from './colorScheme';
 import { expoNotificationDriver } from './expoNotifications';
 import { createAppLifecycle } from './lifecycle';
 import { createNetworkMonitor } from './network';
+import { getExpoPhotoDirectory } from './photoDirectory';
+import { expoPhotoPicker } from './photoPicker';
 import { createReminderService } from './reminders';
+import { resizeImage } from './resizeImage';
 import { expoSqliteDriver } from './sqlite';
 import { secureStorage } from './storage';
 import { expoSystemSettings } from './systemSettings';
@@ -30,6 +33,9 @@ export function createDeviceServices(apiUrl: string): Services {
     clock: systemClock,
     lifecycle,
     network: createNetworkMonitor(),
+    photoPicker: expoPhotoPicker,
+    resizeImage,
+    getPhotoDirectory: getExpoPhotoDirectory,
     reminders: createReminderService(expoNotificationDriver, lifecycle),
     systemSettings: expoSystemSettings,
     timePicker: nativeTimePicker,

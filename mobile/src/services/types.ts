@@ -6,6 +6,8 @@ import type { AppleSignInService } from './appleSignIn';
 import type { Clock } from './clock';
 import type { AppLifecycle } from './lifecycle';
 import type { NetworkMonitor } from './network';
+import type { PhotoDirectory } from './photoDirectory';
+import type { PhotoPicker } from './photoPicker';
 import type { ReminderService } from './reminders';
 import type { SqliteDriver } from './sqlite';
 import type { KeyValueStorage } from './storage';
@@ -24,6 +26,9 @@ export interface Services {
   clock: Clock;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
+  photoPicker: PhotoPicker;
+  resizeImage: (uri: string, maxEdgePixels: number) => Promise<string>;
+  getPhotoDirectory: (accountId: string) => PhotoDirectory;
   reminders: ReminderService;
   systemSettings: SystemSettings;
   timePicker: TimePickerService;

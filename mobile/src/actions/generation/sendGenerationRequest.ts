@@ -4,6 +4,7 @@ import { fetchGeneratedPlan } from '../../api/plans';
 import type { Executor } from '../../db/database';
 import { deleteGenerationRequest, findGenerationRequest } from '../../db/generationRequests';
 import { findPlan } from '../../db/plans';
+import { assignStagedPhoto } from '../../db/stagedPhotos';
 import { saveRecord } from '../../db/syncedRecords';
 import { parsePlanContent, type PlanContent } from '../../domain/plan';
 import { refreshAccount } from '../../sync/accountJob';
@@ -91,6 +92,7 @@ async function storePlan(
     recurrenceDays: null,
   };
   await saveRecord(executor, 'plan', { ...draft, ...generated }, now);
+  await assignStagedPhoto(executor, draft, request.createdAt);
   return { planId: draft.id, title, isReplacement: false };
 }
 

@@ -6,10 +6,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { translate } from '../../locales';
-import { radii, sizes, spacing, useTheme } from '../../theme';
-import { Text } from '../ui/Text';
+import { radii, sizes, useTheme } from '../../theme';
 import { artStyles, ROOM_ASPECT_RATIO } from './artStyles';
 import { DecorativeOverlay } from './DecorativeOverlay';
+import { PhotoLabel } from './PhotoLabel';
 import { useDividerPosition } from './useDividerPosition';
 
 type BeforeAfterSliderProps = { before: ImageSource | number; after: ImageSource | number };
@@ -21,7 +21,6 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function BeforeAfterSlider({ before, after }: BeforeAfterSliderProps): ReactElement {
   const { colors } = useTheme();
   const { position, settledPosition, gesture, moveDivider, handleLayout } = useDividerPosition();
-  const labelColors = { backgroundColor: colors.photoLabel, color: colors.onPhotoLabel };
   const dividerColors = { backgroundColor: colors.onPhotoLabel };
 
   // The clip and its content move in opposite directions, which crops without a layout pass.
@@ -55,15 +54,11 @@ export function BeforeAfterSlider({ before, after }: BeforeAfterSliderProps): Re
       >
         <DecorativeOverlay>
           <Image source={after} accessibilityLabel="" style={artStyles.fill} />
-          <Text variant="buttonSmall" style={[styles.label, labelColors, styles.afterLabel]}>
-            {translate('dollhouse.after')}
-          </Text>
+          <PhotoLabel slot="after" />
           <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
             <Animated.View style={[artStyles.fill, contentStyle]}>
               <Image source={before} accessibilityLabel="" style={artStyles.fill} />
-              <Text variant="buttonSmall" style={[styles.label, labelColors, styles.beforeLabel]}>
-                {translate('dollhouse.before')}
-              </Text>
+              <PhotoLabel slot="before" />
             </Animated.View>
           </Animated.View>
           <Animated.View style={[StyleSheet.absoluteFill, styles.divider, dividerStyle]}>
@@ -86,16 +81,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   clip: { overflow: 'hidden' },
-  label: {
-    position: 'absolute',
-    bottom: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
-    borderRadius: radii.full,
-    overflow: 'hidden',
-  },
-  beforeLabel: { left: spacing.sm },
-  afterLabel: { right: spacing.sm },
   divider: { alignItems: 'center', justifyContent: 'center' },
   dividerLine: {
     position: 'absolute',

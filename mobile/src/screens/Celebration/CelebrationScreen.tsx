@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Confetti } from '../../components/dollhouse';
 import { NewLetterRow } from '../../components/letters/NewLetterRow';
+import { PhotoComparison } from '../../components/photos/PhotoComparison';
 import { ReminderOffer } from '../../components/reminders/ReminderOffer';
 import { SessionLoader } from '../../components/session/SessionLoader';
 import { Button, Screen } from '../../components/ui';
@@ -39,7 +40,10 @@ export function CelebrationScreen({
             contentStyle={styles.content}
           >
             <CelebrationHeader session={session} />
-            <RoomComparison session={session} />
+            <PhotoComparison
+              sessionId={session.id}
+              fallback={<RoomComparison session={session} />}
+            />
             <View>
               <StreakRow />
               <NewLetterRow sessionId={session.id} />

@@ -1,14 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import {
-  ErrorState,
-  IconButton,
-  ListRow,
-  Screen,
-  ScreenHeader,
-  TextField,
-} from '../../components/ui';
+import { BeforePhotoRow } from '../../components/photos/BeforePhotoRow';
+import { ErrorState, ListRow, Screen, TextField } from '../../components/ui';
 import { createPlanTitle } from '../../domain/generation';
 import { LIMITS } from '../../domain/limits';
 import { useGeneration } from '../../hooks/generation';
@@ -18,6 +12,7 @@ import { getTextErrorMessage } from '../../locales/format';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { ChoreDiscardGuard } from './ChoreDiscardGuard';
+import { ChoreHeader } from './ChoreHeader';
 import { GenerationFooter } from './GenerationFooter';
 import { GenerationNotice } from './GenerationNotice';
 import { QuickStartList } from './QuickStartList';
@@ -68,10 +63,6 @@ export function DescribeChoreScreen({
     navigation.navigate('PlanPreview', { roomId: targetRoomId, title: createPlanTitle(text) });
   }
 
-  const closeButton = (
-    <IconButton icon="close" label={translate('common.close')} onPress={navigation.goBack} />
-  );
-
   return (
     <>
       {generation.isPending ? (
@@ -82,7 +73,7 @@ export function DescribeChoreScreen({
         />
       ) : (
         <Screen
-          header={<ScreenHeader title={translate('generation.title')} trailing={closeButton} />}
+          header={<ChoreHeader onClose={navigation.goBack} />}
           footer={
             <GenerationFooter
               label={translate('generation.submit')}
@@ -120,6 +111,7 @@ export function DescribeChoreScreen({
               onChange={setSelectedRoomId}
             />
           )}
+          {roomId !== null && <BeforePhotoRow roomId={roomId} />}
           {roomId !== null && <QuickStartList roomId={roomId} query={text} />}
           {!hasManualEntryInNotice && (
             <ListRow

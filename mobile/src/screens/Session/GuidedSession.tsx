@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CompanionMessage } from '../../components/companion';
+import { BeforePhotoOffer } from '../../components/photos/BeforePhotoOffer';
 import { InterruptionSheet } from '../../components/session/InterruptionSheet';
 import { KeepAwake } from '../../components/session/KeepAwake';
 import { SessionControls } from '../../components/session/SessionControls';
@@ -28,10 +29,13 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
   const stepCount = session.steps.length;
   const completedStepCount = countCompletedSteps(session);
   const position = translate('session.position', { stepNumber: task.stepIndex + 1, stepCount });
-  const houseState =
+  // Deferred, so that the next step paints before the house and its sparkles render.
+  const houseState = useDeferredValue(
     state === 'completed'
       ? 1
-      : getSessionHouseState(initialHouseState, completedStepCount, stepCount);
+      : getSessionHouseState(initialHouseState, completedStepCount, stepCount),
+  );
+  const milestoneCount = useDeferredValue(countMilestones(completedStepCount, stepCount));
 
   return (
     <Screen
@@ -67,12 +71,9 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
     >
       {isActive && <KeepAwake />}
       <View style={styles.stage}>
-        <SessionHouse
-          roomId={session.roomId}
-          state={houseState}
-          milestoneCount={countMilestones(completedStepCount, stepCount)}
-        />
+        <SessionHouse roomId={session.roomId} state={houseState} milestoneCount={milestoneCount} />
         <TaskView task={task} position={position} isRunning={isActive} />
+        {outcomes.length === 0 && <BeforePhotoOffer sessionId={session.id} />}
       </View>
       <SessionCompanion session={session} isExpanding={actions.isExpanding} />
       <InterruptionSheet

@@ -27,7 +27,7 @@ function LoadedSession({ session, navigation }: LoadedSessionProps): ReactElemen
   const leaveScreen = (): void => navigation.popToTop();
 
   useEffect(() => {
-    if (shouldCelebrate) navigation.replace('Celebration', { sessionId });
+    if (shouldCelebrate) navigation.replace('AfterPhoto', { sessionId });
   }, [shouldCelebrate, navigation, sessionId]);
 
   if (state === 'abandoned' && hasDelayElapsed) {

@@ -1,0 +1,33 @@
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PickerResult = { status: 'picked'; uri: string } | { status: 'canceled' | 'denied' };
+
+export interface PhotoPicker {
+  pickPhoto: (source: PhotoSource) => Promise<PickerResult>;
+  /** Returns, once, the photo that was picked while Android had killed the app. */
+  takePendingUri: () => Promise<string | null>;
+}
+
+export const expoPhotoPicker: PhotoPicker = {
+  async pickPhoto(source) {
+    // The system's library picker runs in its own process and needs no permission.
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+      return { status: 'denied' };
+    }
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+    return asset ? { status: 'picked', uri: asset.uri } : { status: 'canceled' };
+  },
+
+  async takePendingUri() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
+  },
+};
