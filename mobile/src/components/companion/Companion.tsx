@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -21,7 +21,7 @@ function getPivotStyle(
 }
 
 /** Decorative: the text beside it carries the meaning. */
-export function Companion({ pose, size }: CompanionProps): ReactElement {
+export const Companion = memo(function Companion({ pose, size }: CompanionProps): ReactElement {
   const animations: PoseAnimations = useReducedMotion() ? {} : POSE_ANIMATIONS[pose];
   const { background, figure, foreground, pivot } = POSE_LAYERS[pose];
   const scale = size / VIEW_BOX_SIZE;
@@ -55,7 +55,7 @@ export function Companion({ pose, size }: CompanionProps): ReactElement {
       {foreground.map(renderLayer)}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'none' },

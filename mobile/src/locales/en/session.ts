@@ -5,7 +5,7 @@ export const session = {
   progressLabel: 'Steps behind you',
   estimate: { one: 'About 1 minute', other: 'About %{count} minutes' },
   timerLabel: 'Step timer',
-  oneMinute: 'Just do one minute of it',
+  oneMinute: 'Just do one minute of\u00a0it',
   oneMinuteTimer: 'One minute',
   loadingSubsteps: 'Let me find the smaller pieces.',
   done: 'Done',
