@@ -1251,6 +1251,11 @@ components:
           format: email
       required:
       - email
+    EndedSessionState:
+      enum:
+      - completed
+      - abandoned
+      type: string
     ErrorCode:
       enum:
       - validation_error
@@ -1408,17 +1413,6 @@ components:
           type: string
       required:
       - status
-    Icon:
-      enum:
-      - kitchen
-      - bathroom
-      - bedroom
-      - living-room
-      - office
-      - laundry
-      - hallway
-      - generic
-      type: string
     LetterRecord:
       type: object
       properties:
@@ -1432,7 +1426,7 @@ components:
           type: string
           maxLength: 100
         trigger:
-          $ref: '#/components/schemas/Trigger'
+          $ref: '#/components/schemas/LetterTrigger'
         templateNumber:
           $ref: '#/components/schemas/TemplateNumber'
         sessionId:
@@ -1480,7 +1474,7 @@ components:
           minLength: 1
           maxLength: 100
         trigger:
-          $ref: '#/components/schemas/Trigger'
+          $ref: '#/components/schemas/LetterTrigger'
         templateNumber:
           $ref: '#/components/schemas/TemplateNumber'
         sessionId:
@@ -1516,11 +1510,12 @@ components:
       - title
       - trigger
       - updatedAt
-    Origin:
+    LetterTrigger:
       enum:
-      - generated
-      - manual
-      - starter
+      - firstClean
+      - comeback
+      - streak
+      - roomDone
       type: string
     PatchedAccountRequest:
       type: object
@@ -1542,7 +1537,7 @@ components:
           type: string
           format: uuid
         slot:
-          $ref: '#/components/schemas/Slot'
+          $ref: '#/components/schemas/PhotoSlot'
         key:
           type: string
           format: uuid
@@ -1552,6 +1547,11 @@ components:
       - key
       - sessionId
       - slot
+    PhotoSlot:
+      enum:
+      - before
+      - after
+      type: string
     PhotoUploadRequest:
       type: object
       properties:
@@ -1565,6 +1565,12 @@ components:
       required:
       - file
       - roomId
+    PlanOrigin:
+      enum:
+      - generated
+      - manual
+      - starter
+      type: string
     PlanRecord:
       type: object
       properties:
@@ -1593,7 +1599,7 @@ components:
           maxItems: 15
           minItems: 1
         origin:
-          $ref: '#/components/schemas/Origin'
+          $ref: '#/components/schemas/PlanOrigin'
         starterId:
           type: string
           nullable: true
@@ -1652,7 +1658,7 @@ components:
           maxItems: 15
           minItems: 1
         origin:
-          $ref: '#/components/schemas/Origin'
+          $ref: '#/components/schemas/PlanOrigin'
         starterId:
           type: string
           nullable: true
@@ -1875,7 +1881,7 @@ components:
           type: string
           maxLength: 40
         icon:
-          $ref: '#/components/schemas/Icon'
+          $ref: '#/components/schemas/RoomType'
         createdAt:
           type: integer
           maximum: 8640000000000000
@@ -1904,7 +1910,7 @@ components:
           minLength: 1
           maxLength: 40
         icon:
-          $ref: '#/components/schemas/Icon'
+          $ref: '#/components/schemas/RoomType'
         createdAt:
           type: integer
           maximum: 8640000000000000
@@ -1916,6 +1922,17 @@ components:
       - id
       - name
       - updatedAt
+    RoomType:
+      enum:
+      - kitchen
+      - bathroom
+      - bedroom
+      - living-room
+      - office
+      - laundry
+      - hallway
+      - generic
+      type: string
     SessionRecord:
       type: object
       properties:
@@ -1955,7 +1972,7 @@ components:
           nullable: true
           maxItems: 4
         state:
-          $ref: '#/components/schemas/State'
+          $ref: '#/components/schemas/EndedSessionState'
         audioMode:
           $ref: '#/components/schemas/AudioMode'
         initialHouseState:
@@ -2045,7 +2062,7 @@ components:
           nullable: true
           maxItems: 4
         state:
-          $ref: '#/components/schemas/State'
+          $ref: '#/components/schemas/EndedSessionState'
         audioMode:
           $ref: '#/components/schemas/AudioMode'
         initialHouseState:
@@ -2112,16 +2129,6 @@ components:
       - account
       - hasBackup
       - refreshToken
-    Slot:
-      enum:
-      - before
-      - after
-      type: string
-    State:
-      enum:
-      - completed
-      - abandoned
-      type: string
     StepOutcome:
       enum:
       - done
@@ -2191,13 +2198,6 @@ components:
       - 5
       - 6
       type: integer
-    Trigger:
-      enum:
-      - firstClean
-      - comeback
-      - streak
-      - roomDone
-      type: string
     VerifyEmailRequest:
       type: object
       properties:

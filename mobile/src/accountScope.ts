@@ -6,6 +6,7 @@ import type { Database } from './db/database';
 import type { PersistedStore } from './db/persistedStore';
 import type { Preferences } from './db/preferences';
 import type { Purchase } from './domain/subscription';
+import type { WritableObservable } from './services/observable';
 import type { Services } from './services/types';
 
 /** The resources of one signed-in account. Every action and background job receives it. */
@@ -19,6 +20,8 @@ export interface AccountScope {
   credentials: PersistedStore<Credentials | null>;
   preferences: PersistedStore<Preferences>;
   purchase: PersistedStore<Purchase | null>;
+  /** A counter whose every change starts a push and a pull. */
+  syncRequests: WritableObservable<number>;
   /** Aborts at sign-out. */
   signal: AbortSignal;
 }

@@ -12,6 +12,7 @@ import { createAccountFixture } from './factories';
 import { createFakeAppleSignIn } from './fakes/appleSignIn';
 import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeServer } from './fakes/FakeServer';
+import { FakeSockets } from './fakes/FakeSockets';
 import { FakeTimePicker } from './fakes/FakeTimePicker';
 import { FakePhotoServices } from './fakes/photos';
 import { createMemorySqliteDriver } from './fakes/sqlite';
@@ -40,6 +41,7 @@ export class TestDevice {
   readonly isForeground = createObservable(true);
   readonly notifications = new FakeNotifications();
   readonly photos = new FakePhotoServices();
+  readonly sockets = new FakeSockets();
   private nowMs: number;
 
   constructor({ now = DEFAULT_TIME, account }: TestDeviceOptions = {}) {
@@ -51,6 +53,7 @@ export class TestDevice {
         this.isOnline.get()
           ? this.server.adapter(config)
           : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
+      openSocket: this.sockets.openSocket,
       appVersion: '1.2.3',
       appleSignIn: createFakeAppleSignIn(),
       openBrowser: jest.fn(async (_url: string) => {}),

@@ -6,6 +6,7 @@ import { openDatabase } from '../db/database';
 import { loadPreferences } from '../db/preferences';
 import { loadPurchase } from '../db/purchase';
 import type { Account } from '../domain/account';
+import { createObservable } from '../services/observable';
 import type { Services } from '../services/types';
 
 export interface AccountHandle {
@@ -44,6 +45,7 @@ export async function openAccount(
       credentials,
       preferences,
       purchase,
+      syncRequests: createObservable(0),
       signal,
     },
     close() {

@@ -5,6 +5,7 @@ import { findLetter, listLetters } from '../db/letters';
 import { listRooms } from '../db/rooms';
 import type { Session } from '../db/sessions';
 import { saveRecord } from '../db/syncedRecords';
+import { getSyncState } from '../db/syncState';
 import { chooseTemplate, findDueLetter, getEarnedLetters } from '../domain/letters';
 import { toLocalDate } from '../domain/localDate';
 import { countCompletedSteps } from '../domain/session';
@@ -16,6 +17,9 @@ export async function recordEarnedLetters(
   session: Session,
   now: number,
 ): Promise<void> {
+  // A partial history would earn false letters, such as a second firstClean.
+  if ((await getSyncState(executor)).isRestoring) return;
+
   const today = toLocalDate(now);
   const room = (await listRooms(executor, today)).find(({ id }) => id === session.roomId);
   if (room === undefined) throw new Error(`Room ${session.roomId} does not exist`);

@@ -8,6 +8,7 @@ import { createApiClient } from '../api/client';
 import type { SignInResult } from '../api/generated';
 import { loadSignedInAccount } from '../db/credentials';
 import { findOpenSession } from '../db/sessions';
+import { beginRestore } from '../db/syncState';
 import type { Account } from '../domain/account';
 import { createObservable, type Observable } from '../services/observable';
 import type { Services } from '../services/types';
@@ -91,7 +92,7 @@ export function createAuthController(services: Services): AuthController {
     });
   }
 
-  function signIn({ account, accessToken, refreshToken }: SignInResult): Promise<void> {
+  function signIn({ account, accessToken, refreshToken, hasBackup }: SignInResult): Promise<void> {
     return mutex.runExclusive(async () => {
       if (handle !== null && handle.scope.accountId !== account.id) {
         await leaveAccount(handle.scope);
@@ -99,6 +100,7 @@ export function createAuthController(services: Services): AuthController {
       const scope = await openScope(account);
       await scope.credentials.update(() => ({ accessToken, refreshToken }));
       await scope.accountCache.update((cache) => ({ ...cache, serverAccount: account }));
+      if (hasBackup) await scope.database.write(beginRestore);
       await storeSignedInAccount(account);
       if (state.get().status !== 'signedIn') await enterAccount(scope);
     });

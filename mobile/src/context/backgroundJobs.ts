@@ -3,8 +3,10 @@ import { expireOpenSession } from '../actions/sessionEvents';
 import { accountJob } from '../sync/accountJob';
 import { generationJob } from '../sync/generationJob';
 import { letterJob } from '../sync/letterJob';
+import { liveUpdateJob } from '../sync/liveUpdateJob';
 import { photoCleanupJob } from '../sync/photoCleanupJob';
 import { photoUploadJob } from '../sync/photoUploadJob';
+import { recordJob } from '../sync/recordJob';
 import { reminderJob } from '../sync/reminderJob';
 import type { BackgroundJob } from '../sync/scheduler';
 
@@ -12,6 +14,8 @@ import type { BackgroundJob } from '../sync/scheduler';
 export const BACKGROUND_JOBS: BackgroundJob[] = [
   { requiresServer: false, run: expireOpenSession },
   accountJob,
+  recordJob,
+  liveUpdateJob,
   generationJob,
   letterJob,
   reminderJob,

@@ -15,6 +15,7 @@ import { getExpoPhotoDirectory } from './photoDirectory';
 import { expoPhotoPicker } from './photoPicker';
 import { createReminderService } from './reminders';
 import { resizeImage } from './resizeImage';
+import { openWebSocket } from './socket';
 import { expoSqliteDriver } from './sqlite';
 import { secureStorage } from './storage';
 import { expoSystemSettings } from './systemSettings';
@@ -26,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     httpAdapter: getAdapter('xhr'),
+    openSocket: openWebSocket,
     appVersion: appConfig.expo.version,
     appleSignIn: Platform.OS === 'ios' ? nativeAppleSignIn : null,
     openBrowser: openBrowserAsync,

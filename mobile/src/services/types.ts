@@ -9,6 +9,7 @@ import type { NetworkMonitor } from './network';
 import type { PhotoDirectory } from './photoDirectory';
 import type { PhotoPicker } from './photoPicker';
 import type { ReminderService } from './reminders';
+import type { OpenSocket } from './socket';
 import type { SqliteDriver } from './sqlite';
 import type { KeyValueStorage } from './storage';
 import type { SystemSettings } from './systemSettings';
@@ -18,6 +19,7 @@ import type { TimePickerService } from './timePicker';
 export interface Services {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  openSocket: OpenSocket;
   appVersion: string;
   /** Null on Android. */
   appleSignIn: AppleSignInService | null;

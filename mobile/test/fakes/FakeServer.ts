@@ -1,6 +1,7 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
 
 import type { Account, ErrorCode } from '../../src/api/generated';
+import { createPullPage, SYNC_EPOCH } from './pullPage';
 
 export interface FakeRequest {
   /** Method and path, as in `POST /plans/generate`. */
@@ -24,10 +25,11 @@ export function createErrorReply(status: number, code: ErrorCode): FakeReply {
   return { status, data: { code, message: `Fake ${code}` } };
 }
 
-/** Answers the app's requests in process. It implements sign-in and the account. */
+/** Answers the app's requests in process. Its backup accepts every push and stays empty. */
 export class FakeServer {
   readonly requests: FakeRequest[] = [];
   isReachable = true;
+  hasBackup = false;
   private readonly handlers: { route: string | RegExp; handler: Handler }[] = [];
 
   constructor(public account: Account) {
@@ -42,6 +44,12 @@ export class FakeServer {
       data: { accessToken: 'refreshed-access-token' },
     }));
     this.setHandler('POST /auth/sign-out', () => ({ status: 204 }));
+    this.setHandler('GET /sync', () => ({ status: 200, data: createPullPage() }));
+    this.setHandler('POST /sync', () => ({
+      status: 200,
+      data: { syncEpoch: SYNC_EPOCH, refusals: [] },
+    }));
+    this.setHandler(/^DELETE \/rooms\//, () => ({ status: 204 }));
     this.setHandler('GET /account', () => ({ status: 200, data: this.account }));
     this.setHandler('PATCH /account', ({ body }) => {
       this.account = { ...this.account, ...body };
@@ -61,7 +69,7 @@ export class FakeServer {
   createSignInResult() {
     const { account } = this;
     const tokens = { accessToken: `access-${account.id}`, refreshToken: `refresh-${account.id}` };
-    return { account, hasBackup: false, ...tokens };
+    return { account, hasBackup: this.hasBackup, ...tokens };
   }
 
   readonly adapter: AxiosAdapter = async (config) => {

@@ -7,6 +7,7 @@ import m0002 from './0002_create_generation_requests.sql';
 import m0003 from './0003_add_substep_outcomes.sql';
 import m0004 from './0004_create_letters.sql';
 import m0005 from './0005_create_photos.sql';
+import m0006 from './0006_add_sync_state.sql';
 
   export default {
     journal,
@@ -16,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   

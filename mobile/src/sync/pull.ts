@@ -1,0 +1,37 @@
+import type { AccountScope } from '../accountScope';
+import type { PullPage } from '../api/generated';
+import { pullChanges } from '../api/sync';
+import type { Executor } from '../db/database';
+import { applyDeletions, applyPulledRecords } from '../db/syncedRecords';
+import { DELETABLE_KINDS } from '../db/syncedTables';
+import { getSyncState, updateSyncState } from '../db/syncState';
+import { adoptEpoch } from './epoch';
+import { API_RECORD_KINDS } from './recordKinds';
+
+/** Applies each page in its own transaction, so screens and actions run between pages. */
+export async function pullAllPages(scope: AccountScope): Promise<void> {
+  for (let hasMore = true; hasMore;) {
+    const { cursor } = await scope.database.read(getSyncState);
+    const page = await pullChanges(scope.api, cursor);
+    hasMore = await scope.database.write(async (executor) => {
+      // A page after another epoch's cursor starts at an arbitrary revision.
+      if ((await adoptEpoch(executor, page.syncEpoch)) && cursor > 0) return true;
+      await applyPage(executor, page);
+      return page.hasMore;
+    });
+  }
+}
+
+async function applyPage(executor: Executor, page: PullPage): Promise<void> {
+  for (const kind of DELETABLE_KINDS) await applyDeletions(executor, kind, page.deletedIds[kind]);
+  for (const kind of API_RECORD_KINDS) {
+    await applyPulledRecords(executor, kind, page.records[kind] ?? []);
+  }
+
+  const isRestoreComplete = !page.hasMore && (await getSyncState(executor)).isRestoring;
+  await updateSyncState(executor, {
+    cursor: page.cursor,
+    latestRevision: page.latestRevision,
+    ...(isRestoreComplete && { isRestoring: false, isPermissionOfferPending: true }),
+  });
+}

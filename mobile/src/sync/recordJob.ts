@@ -1,0 +1,43 @@
+import type { AccountScope } from '../accountScope';
+import { countPendingEntries, getLatestSequence } from '../db/outbox';
+import { updateSyncState } from '../db/syncState';
+import type { Unsubscribe } from '../services/observable';
+import { pullAllPages } from './pull';
+import { drainOutbox } from './push';
+import type { BackgroundJob } from './scheduler';
+
+/** Pushes and pulls until the device and the server agree. Calls must not overlap. */
+export async function syncRecords(scope: AccountScope): Promise<void> {
+  const { database, services } = scope;
+  do {
+    await drainOutbox(scope);
+    await pullAllPages(scope);
+  } while ((await database.read(countPendingEntries)) > 0);
+  const lastSyncedAt = services.clock.now();
+  await database.write((executor) => updateSyncState(executor, { lastSyncedAt }));
+}
+
+/** Ignores writes that queue nothing, such as a step of an open session or a pulled page. */
+function subscribeToOutbox({ database, signal }: AccountScope, listener: () => void): Unsubscribe {
+  let seenSequence = 0;
+  return database.subscribe(() => {
+    if (signal.aborted) return;
+    void database.read(getLatestSequence).then((sequence) => {
+      if (sequence <= seenSequence) return;
+      seenSequence = sequence;
+      listener();
+    });
+  });
+}
+
+export const recordJob: BackgroundJob = {
+  requiresServer: true,
+  run: syncRecords,
+  subscribe(scope, trigger) {
+    const subscriptions = [
+      subscribeToOutbox(scope, trigger),
+      scope.syncRequests.subscribe(trigger),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  },
+};
