@@ -139,6 +139,17 @@ describe('Delete account', () => {
     expect(JSON.stringify([...settingsStorage.items])).not.toContain(server.account.id);
   });
 
+  it('cancels the reminders', async () => {
+    const { device, server } = await renderSettings({ account: { reminderTime: '20:00' } });
+    server.setHandler('DELETE /account', () => ({ status: 204 }));
+    const replaceSchedule = jest.spyOn(device.services.reminders, 'replaceSchedule');
+
+    await confirmDeletion();
+
+    await screen.findByText(/Your account is deleted/);
+    expect(replaceSchedule).toHaveBeenLastCalledWith([]);
+  });
+
   it.each([
     ['offline', false, /Nothing on this phone was deleted. Couldn’t reach/],
     ['on a server error', true, /Nothing on this phone was deleted. Something went wrong/],
