@@ -26,7 +26,7 @@ export function Viewfinder(): ReactElement {
           strokeLinecap="round"
         />
       </Svg>
-      <Companion pose="waving" size={COMPANION_SIZE} />
+      <Companion pose="wave" size={COMPANION_SIZE} />
     </PhotoFrame>
   );
 }
