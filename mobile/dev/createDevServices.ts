@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { Services } from '../src/services/types';
 import { createAdjustableClock } from './adjustableClock';
+import { FakeBillingService } from './billing/FakeBillingService';
 import { createBrowserServices } from './browser/createBrowserServices';
 import type { DevSettings } from './devSettings';
 import { addSimulatedTaps } from './simulatedReminderTaps';
@@ -28,5 +29,9 @@ export function createDevServices(settings: DevSettings): Services {
     photoPicker: createSwitchablePhotoPicker(deviceServices, settings),
     ...(Platform.OS === 'web' ? createBrowserServices(deviceServices) : {}),
   };
-  return { ...services, reminders: addSimulatedTaps(services.reminders) };
+  return {
+    ...services,
+    billing: new FakeBillingService(settings, services.clock),
+    reminders: addSimulatedTaps(services.reminders),
+  };
 }

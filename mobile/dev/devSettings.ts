@@ -2,8 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 import { loadPersistedStore, type PersistedStore } from '../src/db/persistedStore';
+import { BILLING_OUTCOMES, fakeSubscriptionSchema } from './billing/fakeSubscription';
 
 const devSettingsSchema = v.object({
+  billingOutcome: v.optional(v.picklist(BILLING_OUTCOMES), 'succeed'),
+  subscription: v.optional(v.nullable(fakeSubscriptionSchema), null),
   clockOffsetMs: v.optional(v.number(), 0),
   isNetworkCut: v.optional(v.boolean(), false),
   isPhotoAccessDenied: v.optional(v.boolean(), false),

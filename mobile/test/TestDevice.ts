@@ -10,6 +10,7 @@ import { createReminderService } from '../src/services/reminders';
 import type { Services } from '../src/services/types';
 import { createAccountFixture } from './factories';
 import { createFakeAppleSignIn } from './fakes/appleSignIn';
+import { FakeBillingService } from './fakes/FakeBillingService';
 import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeServer } from './fakes/FakeServer';
 import { FakeSockets } from './fakes/FakeSockets';
@@ -56,6 +57,7 @@ export class TestDevice {
       openSocket: this.sockets.openSocket,
       appVersion: '1.2.3',
       appleSignIn: createFakeAppleSignIn(),
+      billing: new FakeBillingService(),
       openBrowser: jest.fn(async (_url: string) => {}),
       setNativeColorScheme: jest.fn(),
       clock: { ...systemClock, now: () => this.nowMs },

@@ -4,7 +4,9 @@ import { Pressable, StyleSheet } from 'react-native';
 import { Sheet, SwitchRow } from '../../src/components/ui';
 import { useObservable } from '../../src/context/useObservable';
 import { radii, sizes, spacing, useTheme } from '../../src/theme';
+import { ManagementSheet } from '../billing/ManagementSheet';
 import type { DevSettings } from '../devSettings';
+import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
 import { RemindersSection } from './RemindersSection';
@@ -42,9 +44,11 @@ export function DevMenu({ settings }: DevMenuProps): ReactElement {
           }
         />
         <ClockSection settings={settings} />
+        <BillingSection settings={settings} onLapse={() => setIsOpen(false)} />
         <RemindersSection onTap={() => setIsOpen(false)} />
         <LoginSection onSignIn={() => setIsOpen(false)} />
       </Sheet>
+      <ManagementSheet settings={settings} />
     </>
   );
 }

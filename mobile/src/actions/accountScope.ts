@@ -4,7 +4,7 @@ import { loadAccountCache } from '../db/accountCache';
 import { loadCredentials } from '../db/credentials';
 import { openDatabase } from '../db/database';
 import { loadPreferences } from '../db/preferences';
-import { loadPurchase } from '../db/purchase';
+import { deletePurchaser, loadPurchase } from '../db/purchase';
 import type { Account } from '../domain/account';
 import { createObservable } from '../services/observable';
 import type { Services } from '../services/types';
@@ -62,4 +62,5 @@ export async function eraseAccountData(scope: AccountScope): Promise<void> {
   await scope.accountCache.erase();
   await scope.preferences.erase();
   await scope.purchase.erase();
+  await deletePurchaser(scope.services.settingsStorage, scope.accountId);
 }

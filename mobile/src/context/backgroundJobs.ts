@@ -9,6 +9,11 @@ import { photoUploadJob } from '../sync/photoUploadJob';
 import { recordJob } from '../sync/recordJob';
 import { reminderJob } from '../sync/reminderJob';
 import type { BackgroundJob } from '../sync/scheduler';
+import {
+  purchaseConfirmationJob,
+  serverRenewalJob,
+  storeStatusJob,
+} from '../sync/subscriptionJobs';
 
 /** The jobs that run while an account is signed in. */
 export const BACKGROUND_JOBS: BackgroundJob[] = [
@@ -19,6 +24,9 @@ export const BACKGROUND_JOBS: BackgroundJob[] = [
   generationJob,
   letterJob,
   reminderJob,
+  storeStatusJob,
+  purchaseConfirmationJob,
+  serverRenewalJob,
   { requiresServer: false, run: recoverPickedPhoto },
   photoCleanupJob,
   photoUploadJob,

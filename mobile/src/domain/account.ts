@@ -31,13 +31,20 @@ export interface Quota {
   isExhausted: boolean;
 }
 
-/** Reads the cached counter, which no longer applies from `quotaResetsOn`. */
-export function getQuota(account: Account, today: LocalDate): Quota {
+export const MONTHLY_PLAN_LIMITS = { free: 3, pro: 200 } as const;
+
+/**
+ * Reads the cached counter, which no longer applies from `quotaResetsOn`. The cached limit no
+ * longer applies when `isPro` differs from the cache, as after an expiry or a provisional purchase.
+ */
+export function getQuota(account: Account, today: LocalDate, isPro = account.isPro): Quota {
+  const limit =
+    isPro === account.isPro ? account.aiPlanLimit : MONTHLY_PLAN_LIMITS[isPro ? 'pro' : 'free'];
   const usedCount = today < account.quotaResetsOn ? account.aiPlansUsedThisMonth : 0;
   return {
-    usedCount: Math.min(usedCount, account.aiPlanLimit),
-    limit: account.aiPlanLimit,
+    usedCount: Math.min(usedCount, limit),
+    limit,
     resetsOn: account.quotaResetsOn,
-    isExhausted: usedCount >= account.aiPlanLimit,
+    isExhausted: usedCount >= limit,
   };
 }

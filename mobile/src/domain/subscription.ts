@@ -12,7 +12,13 @@ export interface Product {
   price: string;
 }
 
-export const storeSubscriptionSchema = v.object({
+export function sortProducts(products: Product[]): Product[] {
+  return BILLING_PERIODS.flatMap((period) =>
+    products.filter((product) => product.period === period),
+  );
+}
+
+const storeSubscriptionSchema = v.object({
   store: v.picklist(['app_store', 'google_play']),
   receipt: v.string(),
   /** The end of the paid period, in milliseconds since the Unix epoch. */

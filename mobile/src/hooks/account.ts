@@ -4,6 +4,7 @@ import { useObservable } from '../context/useObservable';
 import { getCachedAccount } from '../db/accountCache';
 import type { Preferences } from '../db/preferences';
 import { getQuota, type Account, type AccountPatch, type Quota } from '../domain/account';
+import { useIsPro } from './subscription';
 import { useAction } from './useAction';
 import { useToday } from './useToday';
 
@@ -12,7 +13,7 @@ export function useAccount(): Account {
 }
 
 export function useQuota(): Quota {
-  return getQuota(useAccount(), useToday());
+  return getQuota(useAccount(), useToday(), useIsPro());
 }
 
 /** True after the server has refused this device's token. Local features keep working. */

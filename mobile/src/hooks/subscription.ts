@@ -15,7 +15,10 @@ export function useEntitlement(): Entitlement | null {
   const subscribe = useAction(subscribeToEntitlement);
   // A snapshot must keep its identity between changes, so each field is read as a primitive.
   const expiresAt = useSyncExternalStore(subscribe, () => readEntitlement(scope)?.expiresAt);
-  const willRenew = useSyncExternalStore(subscribe, () => readEntitlement(scope)?.willRenew ?? null);
+  const willRenew = useSyncExternalStore(
+    subscribe,
+    () => readEntitlement(scope)?.willRenew ?? null,
+  );
   const isProvisional = useSyncExternalStore(
     subscribe,
     () => readEntitlement(scope)?.isProvisional ?? false,

@@ -28,6 +28,11 @@ export function formatDate(date: LocalDate): string {
   return format(parseISO(date), translate('dates.dayPattern'));
 }
 
+/** "Feb 1, 2027" */
+export function formatDateWithYear(timestamp: number): string {
+  return format(timestamp, translate('dates.dayWithYearPattern'));
+}
+
 /** "Sunday, January 10" */
 export function formatLongDate(date: LocalDate): string {
   return format(parseISO(date), translate('dates.longDayPattern'));

@@ -7,6 +7,7 @@ import { CelebrationScreen } from '../screens/Celebration/CelebrationScreen';
 import { DescribeChoreScreen } from '../screens/DescribeChore/DescribeChoreScreen';
 import { RegeneratePlanScreen } from '../screens/DescribeChore/RegeneratePlanScreen';
 import { LetterScreen } from '../screens/Letters/LetterScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PlanPreviewScreen } from '../screens/PlanPreview/PlanPreviewScreen';
 import { RoomDetailScreen } from '../screens/RoomDetail/RoomDetailScreen';
 import { SessionScreen } from '../screens/Session/SessionScreen';
@@ -29,6 +30,7 @@ export function MainStack(): ReactElement {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
         <Stack.Screen name="DescribeChore" component={DescribeChoreScreen} />
         <Stack.Screen name="RegeneratePlan" component={RegeneratePlanScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
         <Stack.Screen name="Session" component={SessionScreen} />

@@ -30,6 +30,7 @@ export function createDeviceServices(apiUrl: string): Services {
     openSocket: openWebSocket,
     appVersion: appConfig.expo.version,
     appleSignIn: Platform.OS === 'ios' ? nativeAppleSignIn : null,
+    billing: null,
     openBrowser: openBrowserAsync,
     setNativeColorScheme,
     clock: systemClock,

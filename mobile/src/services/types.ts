@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import type { SheetTextInputComponent } from '../components/ui';
 import type { Appearance } from '../theme';
 import type { AppleSignInService } from './appleSignIn';
+import type { BillingService } from './billing';
 import type { Clock } from './clock';
 import type { AppLifecycle } from './lifecycle';
 import type { NetworkMonitor } from './network';
@@ -23,6 +24,8 @@ export interface Services {
   appVersion: string;
   /** Null on Android. */
   appleSignIn: AppleSignInService | null;
+  /** Null in a build without a store adapter. */
+  billing: BillingService | null;
   openBrowser: (url: string) => Promise<unknown>;
   setNativeColorScheme: (appearance: Appearance) => void;
   clock: Clock;

@@ -5,7 +5,12 @@ import type { BackgroundJob } from './scheduler';
 
 /** Replaces the cached account with the server's. Pending settings still override it. */
 export async function refreshAccount(scope: AccountScope): Promise<void> {
+  const { proExpiresAt } = scope.accountCache.get().serverAccount;
   const serverAccount = await fetchAccount(scope.api);
+  // The reply may predate a purchase that was confirmed during the request.
+  if (scope.accountCache.get().serverAccount.proExpiresAt !== proExpiresAt) {
+    return refreshAccount(scope);
+  }
   await scope.accountCache.update((cache) => ({ ...cache, serverAccount }));
 }
 

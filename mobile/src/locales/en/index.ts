@@ -17,4 +17,5 @@ export { rooms } from './rooms';
 export { session } from './session';
 export { sessionStart } from './sessionStart';
 export { settings } from './settings';
+export { subscription } from './subscription';
 export { tabs } from './tabs';

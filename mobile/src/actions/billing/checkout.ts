@@ -1,0 +1,65 @@
+import type { AccountScope } from '../../accountScope';
+import { ApiError } from '../../api/apiError';
+import { deletePurchaser, isPurchaser, savePurchaser } from '../../db/purchase';
+import type { StoreSubscription } from '../../domain/subscription';
+import type { BillingService } from '../../services/billing';
+import { getBillingMutex } from './billingMutex';
+import { confirmPurchase, savePendingPurchase, type ConfirmationOutcome } from './confirmation';
+
+export type CheckoutOutcome =
+  | ConfirmationOutcome
+  | 'pending'
+  | 'cancelled'
+  | 'deferred'
+  | 'alreadySubscribed'
+  | 'nothingToRestore';
+
+export function purchaseProduct(
+  scope: AccountScope,
+  billing: BillingService,
+  productId: string,
+): Promise<CheckoutOutcome> {
+  const { settingsStorage } = scope.services;
+  return getBillingMutex(scope).runExclusive(async () => {
+    const activeSubscription = await billing.getStatus();
+    if (activeSubscription !== null) {
+      return (await isPurchaser(settingsStorage, scope.accountId))
+        ? submitSubscription(scope, activeSubscription, false)
+        : 'alreadySubscribed';
+    }
+
+    // Saved first, so that the subscription job finds the purchase if the app is killed.
+    await savePurchaser(settingsStorage, scope.accountId);
+    const result = await billing.purchase(productId);
+    if (result.status === 'purchased') return submitSubscription(scope, result.subscription, false);
+    if (result.status === 'cancelled') await deletePurchaser(settingsStorage, scope.accountId);
+    return result.status;
+  });
+}
+
+/** Moves the store's subscription to this account, also from another one. */
+export function restorePurchase(
+  scope: AccountScope,
+  billing: BillingService,
+): Promise<CheckoutOutcome> {
+  return getBillingMutex(scope).runExclusive(async () => {
+    const subscription = await billing.restore();
+    if (subscription === null) return 'nothingToRestore';
+    await savePurchaser(scope.services.settingsStorage, scope.accountId);
+    return submitSubscription(scope, subscription, true);
+  });
+}
+
+async function submitSubscription(
+  scope: AccountScope,
+  subscription: StoreSubscription,
+  isRestore: boolean,
+): Promise<CheckoutOutcome> {
+  const purchase = await savePendingPurchase(scope, subscription, isRestore);
+  try {
+    return await confirmPurchase(scope, purchase);
+  } catch (error) {
+    if (error instanceof ApiError) return 'pending';
+    throw error;
+  }
+}
