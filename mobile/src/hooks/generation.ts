@@ -3,12 +3,16 @@ import { useEffect, useRef, useState } from 'react';
 import { generatePlan, type GenerationInput } from '../actions/generation/generatePlan';
 import { getGenerationTracker, type GenerationOutcome } from '../actions/generation/tracker';
 import { updatePreferences } from '../actions/settings';
+import { getApiErrorCode, type ApiErrorCode } from '../api/apiError';
 import { useAccountScope } from '../context/AccountProvider';
 import { getGenerationBlocker, type GenerationBlocker } from '../domain/generation';
-import { useAccount, useIsSignInRequired, useQuota } from './account';
+import { useIsSignInRequired, useQuota } from './account';
+import { useIsPro } from './subscription';
 import { useIsOnline } from './useIsOnline';
 
-export type GenerationFailure = Exclude<GenerationOutcome, { status: 'stored' }>;
+export type GenerationFailure = Exclude<GenerationOutcome, { status: 'stored' }> & {
+  code: ApiErrorCode | null;
+};
 
 export interface Generation {
   blocker: GenerationBlocker | null;
@@ -20,11 +24,14 @@ export interface Generation {
   cancel: () => void;
 }
 
-export function useGeneration(onStored: (planId: string) => void): Generation {
+export function useGeneration(
+  onStored: (planId: string) => void,
+  onQuotaExceeded: (roomId: string) => void,
+): Generation {
   const scope = useAccountScope();
   const blocker = getGenerationBlocker({
     quota: useQuota(),
-    isPro: useAccount().isPro,
+    isPro: useIsPro(),
     isOnline: useIsOnline(),
     isSignInRequired: useIsSignInRequired(),
   });
@@ -57,7 +64,9 @@ export function useGeneration(onStored: (planId: string) => void): Generation {
       return;
     }
     cancel();
-    setFailure(outcome);
+    const code = getApiErrorCode(outcome.error);
+    if (code === 'quota_exceeded') onQuotaExceeded(input.roomId);
+    else setFailure({ ...outcome, code });
   }
 
   return { blocker, failure, isPending, start, cancel };

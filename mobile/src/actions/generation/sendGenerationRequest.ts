@@ -38,8 +38,9 @@ export async function sendGenerationRequest(scope: AccountScope, requestId: stri
       throw error;
     }
     await scope.database.write((executor) => deleteGenerationRequest(executor, requestId));
-    publishOutcome(scope, requestId, { status: 'refused', error });
+    // The refusal can open the Paywall, which must not see an outdated Pro status.
     if (code === 'quota_exceeded' || code === 'fair_use_limit') await refreshQuota(scope);
+    publishOutcome(scope, requestId, { status: 'refused', error });
   } finally {
     inFlightIds.delete(requestId);
   }

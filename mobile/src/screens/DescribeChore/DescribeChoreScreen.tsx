@@ -18,13 +18,18 @@ import { GenerationNotice } from './GenerationNotice';
 import { QuickStartList } from './QuickStartList';
 import { RoomPicker } from './RoomPicker';
 import { ThinkingScreen } from './ThinkingScreen';
+import { useOpenLimitPaywall } from './useOpenLimitPaywall';
 
 export function DescribeChoreScreen({
   navigation,
   route,
 }: StackScreenProps<'DescribeChore'>): ReactElement {
   const { data: rooms, isError, refetch } = useRooms();
-  const generation = useGeneration((planId) => navigation.replace('PlanPreview', { planId }));
+  const openPaywall = useOpenLimitPaywall();
+  const generation = useGeneration(
+    (planId) => navigation.replace('PlanPreview', { planId }),
+    openPaywall,
+  );
   const [text, setText] = useState('');
   const [selectedRoomId, setSelectedRoomId] = useState(route.params?.roomId ?? null);
   const [isTextSubmitted, setIsTextSubmitted] = useState(false);
@@ -77,8 +82,9 @@ export function DescribeChoreScreen({
           footer={
             <GenerationFooter
               label={translate('generation.submit')}
-              isDisabled={generation.blocker !== null}
+              blocker={generation.blocker}
               onPress={submitChore}
+              onUpgrade={() => openPaywall(roomId ?? undefined)}
             />
           }
         >
@@ -96,7 +102,8 @@ export function DescribeChoreScreen({
               error={isTextSubmitted ? textError : null}
               returnKeyType="done"
               submitBehavior="blurAndSubmit"
-              autoFocus
+              // After a 402 the form mounts again beneath the Paywall.
+              autoFocus={navigation.isFocused()}
               multiline
               isLarge
               isLabelHidden

@@ -1,24 +1,41 @@
 import type { ReactElement } from 'react';
 
 import { Button, Text } from '../../components/ui';
-import { useAccount, usePreferences, useQuota } from '../../hooks/account';
+import type { GenerationBlocker } from '../../domain/generation';
+import { usePreferences, useQuota } from '../../hooks/account';
+import { useIsPro } from '../../hooks/subscription';
 import { translate } from '../../locales';
 
-type GenerationFooterProps = { label: string; isDisabled: boolean; onPress: () => void };
+type GenerationFooterProps = {
+  label: string;
+  blocker: GenerationBlocker | null;
+  onPress: () => void;
+  /** Replaces `onPress` at the free limit. */
+  onUpgrade: () => void;
+};
 
-export function GenerationFooter(buttonProps: GenerationFooterProps): ReactElement {
+export function GenerationFooter({
+  label,
+  blocker,
+  onPress,
+  onUpgrade,
+}: GenerationFooterProps): ReactElement {
   const { hasAiConsent } = usePreferences();
-  const { isPro } = useAccount();
+  const isPro = useIsPro();
   const { usedCount, limit } = useQuota();
 
   return (
     <>
-      {!hasAiConsent && !buttonProps.isDisabled && (
+      {!hasAiConsent && blocker === null && (
         <Text variant="caption" align="center">
           {translate('generation.consent')}
         </Text>
       )}
-      <Button {...buttonProps} />
+      {blocker === 'freeLimit' ? (
+        <Button label={label} onPress={onUpgrade} />
+      ) : (
+        <Button label={label} isDisabled={blocker !== null} onPress={onPress} />
+      )}
       {!isPro && (
         <Text variant="caption" align="center">
           {translate('generation.quota', { usedCount, limit })}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { getApiErrorCode } from '../../api/apiError';
 import { SignInRequiredNotice } from '../../components/account/SignInRequiredNotice';
 import { Notice } from '../../components/ui';
 import { getErrorMessage } from '../../errorMessage';
@@ -39,17 +38,14 @@ export function GenerationNotice({
 }
 
 function getFailureKey(
-  { status, error }: GenerationFailure,
+  { status, code }: GenerationFailure,
   invalidOutputKey: MessageKey,
 ): MessageKey | null {
-  const code = getApiErrorCode(error);
   switch (code) {
     case 'plan_generation_failed':
       return invalidOutputKey;
     case 'model_unavailable':
       return 'generation.problem.modelUnavailable';
-    case 'quota_exceeded':
-      return 'generation.problem.freeLimit';
     case 'fair_use_limit':
       return 'generation.problem.fairUseLimit';
     case 'timeout':

@@ -5,16 +5,17 @@ import { Companion } from '../../components/companion';
 import { PlanFallbackScreen } from '../../components/generation/PlanFallbackScreen';
 import { Screen, ScreenHeader, Text } from '../../components/ui';
 import { getRegenerationText } from '../../domain/generation';
-import { useAccount } from '../../hooks/account';
 import { useGeneration } from '../../hooks/generation';
 import { usePlan } from '../../hooks/plans';
 import { useRooms } from '../../hooks/rooms';
+import { useIsPro } from '../../hooks/subscription';
 import { translate } from '../../locales';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { GenerationFooter } from './GenerationFooter';
 import { GenerationNotice } from './GenerationNotice';
 import { ThinkingScreen } from './ThinkingScreen';
+import { useOpenLimitPaywall } from './useOpenLimitPaywall';
 
 const COMPANION_SIZE = 140;
 
@@ -22,10 +23,11 @@ export function RegeneratePlanScreen({
   navigation,
   route,
 }: StackScreenProps<'RegeneratePlan'>): ReactElement {
-  const { isPro } = useAccount();
+  const isPro = useIsPro();
   const planQuery = usePlan(route.params.planId);
   const roomsQuery = useRooms();
-  const generation = useGeneration(showPlan);
+  const openPaywall = useOpenLimitPaywall();
+  const generation = useGeneration(showPlan, openPaywall);
 
   function showPlan(planId: string): void {
     navigation.popTo('PlanPreview', { planId });
@@ -53,8 +55,9 @@ export function RegeneratePlanScreen({
       footer={
         <GenerationFooter
           label={translate('generation.regenerate.submit')}
-          isDisabled={generation.blocker !== null}
+          blocker={generation.blocker}
           onPress={() => void generation.start(input)}
+          onUpgrade={() => openPaywall(room.id)}
         />
       }
     >

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '../../components/ui';
 import { AUDIO_MODES, type AudioMode } from '../../domain/account';
-import { useAccount, useUpdateAccountSettings } from '../../hooks/account';
 import { translate } from '../../locales';
 import { ChoiceSection } from './ChoiceSection';
+import { useAudioDefault } from './useAudioDefault';
 
 const ICONS: Record<AudioMode, IconName> = {
   voice: 'mic-outline',
@@ -13,8 +13,7 @@ const ICONS: Record<AudioMode, IconName> = {
 };
 
 export function AudioDefaultSection(): ReactElement {
-  const { audioDefault } = useAccount();
-  const updateAccountSettings = useUpdateAccountSettings();
+  const { audioDefault, selectAudioDefault } = useAudioDefault();
 
   return (
     <ChoiceSection
@@ -26,7 +25,7 @@ export function AudioDefaultSection(): ReactElement {
       }))}
       value={audioDefault}
       hint={translate(`settings.audioHints.${audioDefault}`)}
-      onChange={(mode) => updateAccountSettings({ audioDefault: mode })}
+      onChange={selectAudioDefault}
     />
   );
 }

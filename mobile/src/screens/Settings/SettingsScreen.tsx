@@ -9,11 +9,13 @@ import { AiConsentSection } from './AiConsentSection';
 import { AppearanceSection } from './AppearanceSection';
 import { AudioDefaultSection } from './AudioDefaultSection';
 import { ProfileSection } from './ProfileSection';
+import { SubscriptionSection } from './SubscriptionSection';
 
 export function SettingsScreen(): ReactElement {
   return (
     <Screen hasTabBar header={<ScreenHeader title={translate('settings.title')} />}>
       <ProfileSection />
+      <SubscriptionSection />
       <ReminderSection />
       <AudioDefaultSection />
       <AppearanceSection />
