@@ -32,3 +32,11 @@ export async function pressSessionButton(name: string) {
 export function findAfterSessionEnd(text: string) {
   return screen.findByText(text, {}, { timeout: 5_000 });
 }
+
+/** From the last step, goes past the photo screen to the celebration. */
+export async function finishSessionWithoutPhoto() {
+  await pressSessionButton('Finish');
+  await findAfterSessionEnd('All done. Want a photo?');
+  await pressButton('Skip the photo');
+  await screen.findByText('You did it');
+}

@@ -24,7 +24,7 @@ export const letterTemplates = {
     3: {
       title: 'So that’s how you do it',
       opening:
-        'So “%{chore}” was our first job together, and “%{room}” had the honor of hosting. You did %{steps}. I supervised.',
+        'We’ll always have “%{chore}” as our first job together, and “%{room}” had the honor of hosting. You did %{steps}. I supervised.',
       middle:
         'You didn’t have to feel ready, or do the whole home. You did the thing in front of you, and that turns out to be the entire trick.',
       closing: 'I held the broom throughout. I think we can agree it helped.',

@@ -7,6 +7,7 @@ import {
   startSessionFixture,
 } from '../../../test/factories';
 import { openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { finishSessionWithoutPhoto } from '../../../test/session';
 import { createSignedInDevice } from '../../../test/TestDevice';
 
 /** A first clean in a room older than 14 days earns two letters. */
@@ -76,7 +77,7 @@ it('opens a new letter from the celebration', async () => {
     await createPlanFixture(scope, { steps: createStepFixtures(1) }),
   );
   await renderApp(device);
-  await pressButton('Finish');
+  await finishSessionWithoutPhoto();
 
   await pressButton(/^A letter from Tuft/);
 
