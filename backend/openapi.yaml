@@ -535,8 +535,8 @@ paths:
   /rooms/{room_id}:
     delete:
       operationId: deleteRoom
-      description: Delete the room with its plans, sessions and photos, and refuse
-        later ones. Idempotent.
+      description: Delete the room with its records and photos, and refuse later ones.
+        Idempotent.
       parameters:
       - in: path
         name: room_id

@@ -99,6 +99,6 @@ class RoomView(APIView):
         responses={204: None, **describe_errors(*AUTHENTICATION_ERRORS, ErrorCode.NOT_FOUND)},
     )
     def delete(self, request: Request, room_id: UUID) -> Response:
-        """Delete the room with its plans, sessions and photos, and refuse later ones. Idempotent."""
+        """Delete the room with its records and photos, and refuse later ones. Idempotent."""
         delete_room(user=get_request_user(request), room_id=room_id)
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -3,4 +3,7 @@ from django.urls import path
 
 from sync.consumer import UpdateConsumer
 
-websocket_application = URLRouter([path("sync/updates", UpdateConsumer.as_asgi())])
+# The stubs of `path` describe only HTTP views.
+websocket_application = URLRouter(
+    [path("sync/updates", UpdateConsumer.as_asgi())]  # type: ignore[arg-type, list-item]
+)
