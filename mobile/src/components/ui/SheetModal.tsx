@@ -6,6 +6,7 @@ import {
 import {
   type PropsWithChildren,
   type ReactElement,
+  type RefObject,
   useCallback,
   useEffect,
   useLayoutEffect,
@@ -65,12 +66,6 @@ function PresentedModal({
     };
   }, [isOpen, onClose]);
 
-  // Runs before the portal's effect, so the closing sheet keeps its last open content.
-  useLayoutEffect(() => {
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  }, [isOpen]);
-
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
@@ -85,30 +80,48 @@ function PresentedModal({
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // The default groups the whole sheet into one accessibility element.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={top + spacing.sm}
-      animationConfigs={motion.spring}
-      enablePanDownToClose={canSwipeToClose}
-      enableContentPanningGesture={canDragContent}
-      enableBlurKeyboardOnGesture
-      keyboardBlurBehavior="restore"
-      onDismiss={requestClose}
-      containerComponent={ModalContainer}
-      backdropComponent={renderBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      style={{ marginHorizontal: Math.max(width - sizes.maxContentWidth, 0) / 2 }}
-      backgroundStyle={{ backgroundColor: colors.sheet }}
-    >
-      <SheetContent {...contentProps} />
-    </BottomSheetModal>
+    <>
+      <ModalToggle modalRef={modalRef} isOpen={isOpen} />
+      <BottomSheetModal
+        ref={modalRef}
+        // The default groups the whole sheet into one accessibility element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        stackBehavior="push"
+        topInset={top + spacing.sm}
+        animationConfigs={motion.spring}
+        enablePanDownToClose={canSwipeToClose}
+        enableContentPanningGesture={canDragContent}
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        onDismiss={requestClose}
+        containerComponent={ModalContainer}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        style={{ marginHorizontal: Math.max(width - sizes.maxContentWidth, 0) / 2 }}
+        backgroundStyle={{ backgroundColor: colors.sheet }}
+      >
+        <SheetContent {...contentProps} />
+      </BottomSheetModal>
+    </>
   );
+}
+
+type ModalToggleProps = { modalRef: RefObject<BottomSheetModal | null>; isOpen: boolean };
+
+/**
+ * As the modal's preceding sibling, its effect runs before the portal's, so a closing sheet keeps
+ * its last open content. A layout effect would lose `dismiss` whenever the portal renders in the
+ * same commit, because the library's inner ref is null until that commit ends.
+ */
+function ModalToggle({ modalRef, isOpen }: ModalToggleProps): null {
+  useEffect(() => {
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [modalRef, isOpen]);
+  return null;
 }
 
 function ModalContainer({ children }: PropsWithChildren): ReactElement {
