@@ -12,7 +12,7 @@ import { useSheetState } from './useSheetState';
 
 type PlanHeadingProps = { editor: PlanEditor; roomName: string };
 
-const COMPANION_SIZE = 84;
+const COMPANION_SIZE = 76;
 
 export function PlanHeading({ editor, roomName }: PlanHeadingProps): ReactElement {
   const { title, steps, renamePlan } = editor;
@@ -28,10 +28,9 @@ export function PlanHeading({ editor, roomName }: PlanHeadingProps): ReactElemen
             onPress={sheet.open}
             style={styles.titleButton}
           >
-            <Text variant="title" style={styles.title}>
-              {title}
+            <Text variant="title">
+              {title} <Icon name="create-outline" size={sizes.iconSmall} tone="secondary" />
             </Text>
-            <Icon name="pencil-outline" size={sizes.iconSmall} tone="secondary" />
           </Touchable>
           <Text tone="secondary">
             {joinFacts(roomName, hasSteps ? formatStepSummary(steps) : null)}
@@ -55,11 +54,5 @@ const styles = StyleSheet.create({
   heading: { gap: spacing.lg, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   labels: { flex: 1 },
-  titleButton: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  title: { flexShrink: 1 },
+  titleButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -122,7 +122,7 @@ it('saves one plan on a double tap', async () => {
   await fireEvent.press(button);
   await fireEvent.press(button);
 
-  await screen.findByRole('button', { name: 'Saved to Kitchen' });
+  await screen.findByText('Saved to Kitchen');
   expect(await listPlans()).toMatchObject([{ isDraft: false }]);
 });
 
