@@ -13,6 +13,7 @@ import { pressButton, renderApp } from '../../../test/renderApp';
 import {
   createOpenSessionFixture,
   findAfterSessionEnd,
+  finishWithoutPhoto,
   pressSessionButton,
 } from '../../../test/session';
 import { createSignedInDevice, type TestDeviceOptions } from '../../../test/TestDevice';
@@ -275,9 +276,9 @@ describe('celebration', () => {
   it('compares the room with its earlier state', async () => {
     await renderSession({ doneCount: 4 });
 
-    await pressSessionButton('Finish');
+    await finishWithoutPhoto();
 
-    await findAfterSessionEnd('Week 1 of your streak');
+    await screen.findByText('Week 1 of your streak');
     expect(await screen.findByRole('slider', { name: 'Before and after' })).toBeOnTheScreen();
   });
 
@@ -288,16 +289,16 @@ describe('celebration', () => {
     await startSessionFixture(scope, planId);
     await renderApp(device);
 
-    await pressSessionButton('Finish');
+    await finishWithoutPhoto();
 
-    await findAfterSessionEnd('Week 1 of your streak');
+    await screen.findByText('Week 1 of your streak');
     expect(await screen.findByRole('img', { name: 'Kitchen, sparkling' })).toBeOnTheScreen();
   });
 
   it('leads to Home', async () => {
     await renderSession({ doneCount: 4 });
-    await pressSessionButton('Finish');
-    await findAfterSessionEnd('Week 1 of your streak');
+    await finishWithoutPhoto();
+    await screen.findByText('Week 1 of your streak');
 
     await pressButton('See my home');
 
