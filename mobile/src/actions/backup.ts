@@ -1,15 +1,19 @@
 import type { AccountScope } from '../accountScope';
 import { createExportUrl } from '../api/sync';
 import { requeueRefusedEntries } from '../db/outbox';
+import { resetFailedUploads } from '../db/photos';
 import { updateSyncState } from '../db/syncState';
 
 export function requestSync({ syncRequests }: AccountScope): void {
   syncRequests.set(syncRequests.get() + 1);
 }
 
-/** Sends refused records again, and ends the backoff of a failed sync. */
+/** Sends refused records and failed photos again, and ends the backoff of a failed sync. */
 export async function retryBackup(scope: AccountScope): Promise<void> {
-  await scope.database.write(requeueRefusedEntries);
+  await scope.database.write(async (executor) => {
+    await requeueRefusedEntries(executor);
+    await resetFailedUploads(executor);
+  });
   requestSync(scope);
 }
 

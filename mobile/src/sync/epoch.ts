@@ -1,5 +1,6 @@
 import type { Executor } from '../db/database';
 import { enqueueEverything } from '../db/outbox';
+import { requeueLocalPhotos } from '../db/photos';
 import { getSyncState, updateSyncState } from '../db/syncState';
 
 /**
@@ -7,8 +8,10 @@ import { getSyncState, updateSyncState } from '../db/syncState';
  * whether `epoch` is new, in which case the cursor is reset and everything is queued again.
  */
 export async function adoptEpoch(executor: Executor, epoch: string): Promise<boolean> {
-  if ((await getSyncState(executor)).epoch === epoch) return false;
+  const previousEpoch = (await getSyncState(executor)).epoch;
+  if (previousEpoch === epoch) return false;
   await updateSyncState(executor, { epoch, cursor: 0 });
   await enqueueEverything(executor);
+  if (previousEpoch !== null) await requeueLocalPhotos(executor);
   return true;
 }

@@ -2,6 +2,7 @@ import type { AccountScope } from '../accountScope';
 import type { PullPage } from '../api/generated';
 import { pullChanges } from '../api/sync';
 import type { Executor } from '../db/database';
+import { applyPulledPhotos } from '../db/pulledPhotos';
 import { applyDeletions, applyPulledRecords } from '../db/syncedRecords';
 import { DELETABLE_KINDS } from '../db/syncedTables';
 import { getSyncState, updateSyncState } from '../db/syncState';
@@ -27,6 +28,7 @@ async function applyPage(executor: Executor, page: PullPage): Promise<void> {
   for (const kind of API_RECORD_KINDS) {
     await applyPulledRecords(executor, kind, page.records[kind] ?? []);
   }
+  await applyPulledPhotos(executor, page.records.photo ?? []);
 
   const isRestoreComplete = !page.hasMore && (await getSyncState(executor)).isRestoring;
   await updateSyncState(executor, {
