@@ -7,7 +7,7 @@ import { deleteRecord, saveRecord } from '../db/syncedRecords';
 import { parsePlanContent, type PlanContent } from '../domain/plan';
 
 export type PlanInput = PlanContent & Pick<Plan, 'roomId' | 'origin'> & { isDraft?: boolean };
-export type PlanChanges = Partial<Pick<Plan, 'title' | 'steps' | 'isDraft'>>;
+export type PlanChanges = Partial<Pick<Plan, 'title' | 'steps' | 'isDraft' | 'recurrenceDays'>>;
 
 /** Stores a plan, saved unless `isDraft` is set, and returns its id. */
 export async function createPlan(scope: AccountScope, input: PlanInput): Promise<string> {

@@ -17,10 +17,12 @@ import { claimStagedPhoto, inheritBeforePhoto } from '../db/stagedPhotos';
 import { saveRecord } from '../db/syncedRecords';
 import { getHouseState } from '../domain/houseState';
 import { toLocalDate } from '../domain/localDate';
+import type { PlanSource } from '../domain/planCandidates';
 import { saveTransition } from './sessionEvents';
+import { ensureStarterCopy } from './starterPlans';
 
 export type SessionSource =
-  | { type: 'plan'; planId: string }
+  | PlanSource
   /** The steps that an expired session did not reach. */
   | { type: 'remainder'; sessionId: string };
 
@@ -79,7 +81,7 @@ export function startSession(
   });
 }
 
-/** Copies the content out of `source`. Starting a draft saves it. */
+/** Copies the content out of `source`. Starting a draft or a starter plan saves it. */
 async function prepareContent(
   executor: Executor,
   source: SessionSource,
@@ -92,8 +94,10 @@ async function prepareContent(
     return { roomId, planId, planTitle, steps: steps.slice(outcomes.length) };
   }
 
-  const plan = await findPlan(executor, source.planId);
-  if (plan === null) throw new Error(`Plan ${source.planId} does not exist`);
+  const planId =
+    source.type === 'plan' ? source.planId : await ensureStarterCopy(executor, source, now);
+  const plan = await findPlan(executor, planId);
+  if (plan === null) throw new Error(`Plan ${planId} does not exist`);
   if (plan.isDraft) await saveRecord(executor, 'plan', { ...plan, isDraft: false }, now);
   return { roomId: plan.roomId, planId: plan.id, planTitle: plan.title, steps: plan.steps };
 }

@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, endOfDay, lightFormat, parseISO } from 'date-fns';
+import { addDays, endOfDay, lightFormat, parseISO } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** A calendar day in the device's time zone, as `YYYY-MM-DD`. Sorts chronologically as text. */
@@ -17,7 +17,8 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
 
 /** Returns 0 for a `date` after `today`. */
 export function countDaysSince(date: LocalDate, today: LocalDate): number {
-  return Math.max(0, differenceInCalendarDays(parseISO(today), parseISO(date)));
+  // Both dates parse as UTC midnight, so the difference is a whole number of days.
+  return Math.max(0, (Date.parse(today) - Date.parse(date)) / millisecondsInDay);
 }
 
 /** A stored date after the returned one came from a wrong clock and is ignored until its day. */

@@ -1,21 +1,59 @@
+import { removeRepeatedStarters, type PlanCandidate } from './planCandidates';
 import { foldText } from './text';
 
-/** Shorter words, such as "the", match too many titles unless the query has no other. */
-const MIN_KEYWORD_LENGTH = 4;
+const MAX_RESULT_COUNT = 5;
+const DEFAULT_STARTER_COUNT = 3;
+/** A shorter Latin word occurs inside too many unrelated terms, as "pot" does in "spots". */
+const MIN_SUBSTRING_LENGTH = 4;
 
-/** Returns the plans whose title contains a word of `query`, most matches first. */
-export function searchPlans<Item extends { title: string }>(plans: Item[], query: string): Item[] {
-  const words = foldText(query).match(/[\p{L}\p{M}\p{N}]+/gu);
-  if (words === null) return plans;
-  const longWords = words.filter((word) => word.length >= MIN_KEYWORD_LENGTH);
-  const keywords = longWords.length > 0 ? longWords : words;
+/** Words of a typed sentence that do not identify a chore. */
+const STOP_WORDS = new Set(
+  `a all am an and are at be been can clean cleaned cleaning d do for from full get got has have
+  help i in is it its just ll m me my need needs of off on our out please really s should so some
+  t that the there this to too up ve very want was we with you`.split(/\s+/),
+);
 
-  return plans
-    .map((plan) => {
-      const title = foldText(plan.title);
-      return { plan, matchCount: keywords.filter((keyword) => title.includes(keyword)).length };
-    })
-    .filter(({ matchCount }) => matchCount > 0)
-    .sort((first, second) => second.matchCount - first.matchCount)
-    .map(({ plan }) => plan);
+function splitWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** Matches an unfinished `word` ("sto"), a compound ("dishwasher") and an inflection ("stoves"). */
+function isMatch(word: string, term: string): boolean {
+  const isSubstringAllowed = word.length >= MIN_SUBSTRING_LENGTH || /[^a-z0-9]/.test(word);
+  if (isSubstringAllowed ? term.includes(word) : term.startsWith(word)) return true;
+  return term.length >= MIN_SUBSTRING_LENGTH && word.startsWith(term);
+}
+
+/** A whole-word match counts double. */
+function scoreMatch({ title, keywords }: PlanCandidate, words: string[]): number {
+  const terms = [...splitWords(title), ...keywords].filter((term) => !STOP_WORDS.has(term));
+  const matchedWords = words.filter((word) => terms.some((term) => isMatch(word, term)));
+  return matchedWords.length + matchedWords.filter((word) => terms.includes(word)).length;
+}
+
+/**
+ * Returns the best matches for `query` in any room, with those of `roomId` first among equals.
+ * Without search words it returns that room's plans, and without a match its starter plans.
+ */
+export function searchPlans(
+  candidates: PlanCandidate[],
+  roomId: string,
+  query: string,
+): PlanCandidate[] {
+  const roomCandidates = candidates.filter(({ room }) => room.id === roomId);
+  const starters = roomCandidates
+    .filter(({ source }) => source.type === 'starter')
+    .slice(0, DEFAULT_STARTER_COUNT);
+  const words = splitWords(query).filter((word) => !STOP_WORDS.has(word));
+  if (words.length === 0) {
+    const savedPlans = roomCandidates.filter(({ source }) => source.type === 'plan');
+    return [...savedPlans, ...starters].slice(0, MAX_RESULT_COUNT);
+  }
+
+  const matches = [...roomCandidates, ...candidates.filter(({ room }) => room.id !== roomId)]
+    .map((candidate) => ({ candidate, score: scoreMatch(candidate, words) }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .map(({ candidate }) => candidate);
+  return matches.length > 0 ? removeRepeatedStarters(matches).slice(0, MAX_RESULT_COUNT) : starters;
 }

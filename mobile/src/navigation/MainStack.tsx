@@ -12,6 +12,8 @@ import { PlanPreviewScreen } from '../screens/PlanPreview/PlanPreviewScreen';
 import { RoomDetailScreen } from '../screens/RoomDetail/RoomDetailScreen';
 import { SessionScreen } from '../screens/Session/SessionScreen';
 import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScreen';
+import { StarterPlansScreen } from '../screens/StarterPlans/StarterPlansScreen';
+import { StarterPreviewScreen } from '../screens/StarterPlans/StarterPreviewScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -25,6 +27,8 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
+      <Stack.Screen name="StarterPlans" component={StarterPlansScreen} />
+      <Stack.Screen name="StarterPreview" component={StarterPreviewScreen} />
       <Stack.Screen name="Letter" component={LetterScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
-  Home: undefined;
+  Home: { isSuggestionOpen: boolean } | undefined;
   Rooms: undefined;
   Letters: undefined;
   Settings: undefined;
@@ -16,6 +16,8 @@ export type StackRoutes = {
   DescribeChore: { roomId: string } | undefined;
   /** Opens a stored plan, or starts a manual one in `roomId`. */
   PlanPreview: { planId: string } | { roomId: string; title?: string };
+  StarterPlans: { roomId?: string };
+  StarterPreview: { starterId: string; roomId: string };
   RegeneratePlan: { planId: string };
   Session: { sessionId: string };
   Letter: { letterId: string };

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { StackScreenProps } from './routes';
 
-/** Opens Home when a reminder is tapped. A session in progress stays on the screen. */
+/** Opens the suggestion when a reminder is tapped. A session in progress stays on the screen. */
 export function useReminderTap(navigation: StackScreenProps<'Tabs'>['navigation']): void {
   const { reminders } = useServices();
 
@@ -11,7 +11,7 @@ export function useReminderTap(navigation: StackScreenProps<'Tabs'>['navigation'
     () =>
       reminders.subscribeToTaps(() => {
         if (navigation.getState().routes.some(({ name }) => name === 'Session')) return;
-        navigation.popTo('Tabs', { screen: 'Home' });
+        navigation.popTo('Tabs', { screen: 'Home', params: { isSuggestionOpen: true } });
       }),
     [navigation, reminders],
   );

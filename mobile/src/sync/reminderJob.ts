@@ -1,8 +1,9 @@
 import type { AccountScope } from '../accountScope';
 import { getCachedAccount } from '../db/accountCache';
-import { findLastCleanedDate } from '../db/cleanedDates';
+import { loadRankingInput } from '../db/suggestions';
 import { toLocalDate } from '../domain/localDate';
 import { filterElapsedToday, getReminderSlots } from '../domain/reminders';
+import { rankSuggestions } from '../domain/suggestion';
 import { composeReminder } from '../locales/composeReminder';
 import type { Reminder } from '../services/notifications';
 import type { BackgroundJob } from './scheduler';
@@ -15,13 +16,15 @@ async function buildReminders(
   const time = getCachedAccount(scope.accountCache.get()).reminderTime;
   if (time === null || scope.services.reminders.permission.get() !== 'granted') return [];
 
-  const lastCleanedOn = await scope.database.read((executor) =>
-    findLastCleanedDate(executor, toLocalDate(now)),
+  const input = await scope.database.read((executor) =>
+    loadRankingInput(executor, toLocalDate(now)),
   );
-  return getReminderSlots({ time, now, lastCleanedOn, hasFiredToday }).map((slot) => ({
-    fireAt: slot.fireAt,
-    ...composeReminder(slot),
-  }));
+  const { lastCleanedOn } = input;
+  return getReminderSlots({ time, now, lastCleanedOn, hasFiredToday }).map((slot) => {
+    const mood = slot.date === input.today ? input.mood : null;
+    const [suggestion] = rankSuggestions({ ...input, today: slot.date, mood }, 1);
+    return { fireAt: slot.fireAt, ...composeReminder(slot, suggestion?.title) };
+  });
 }
 
 function saveReminderTimestamps(scope: AccountScope, reminderTimestamps: number[]): Promise<void> {

@@ -26,11 +26,11 @@ export const generation = {
   },
   problem: {
     freeLimit:
-      'You’ve used this month’s free plans. More arrive on %{date}. Saved plans and your own steps are always free.',
+      'You’ve used this month’s free plans. More arrive on %{date}. Starter plans and your own are always free.',
     fairUseLimit:
-      'What a month of planning! Tuft is taking a rest from new plans until %{date}. Saved plans and your own steps still work.',
+      'What a month of planning! Tuft is taking a rest from new plans until %{date}. Starter plans and your own still work.',
     offline:
-      'You’re offline, and Tuft needs a connection to make a plan. Saved plans and your own steps still work.',
+      'You’re offline, and Tuft needs a connection to make a plan. Starter plans and your own still work.',
     invalidPlan: 'Couldn’t make a plan—try rewording',
     invalidSteps:
       'Couldn’t make new steps this time. Your plan is unchanged, and no plan was used.',

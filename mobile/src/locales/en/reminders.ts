@@ -15,7 +15,7 @@ export const reminders = {
   offer: 'Want a gentle reminder?',
   offerAccepted: 'Reminder set for %{time}',
   daily: {
-    1: { title: 'Got two minutes?', body: 'I know a job exactly that size.' },
+    1: { title: 'Got a few minutes?', body: 'I know a job about that size.' },
     2: { title: 'Tuft here', body: 'One small thing, together? I’ll hold the broom.' },
     3: { title: 'No big plans', body: 'Just one step, and then we see how we feel.' },
     4: {

@@ -14,7 +14,7 @@ import { translate } from '../../locales';
 import { spacing } from '../../theme';
 import { DollhouseViewport } from './DollhouseViewport';
 import { HomeHeader } from './HomeHeader';
-import { NextSessionRow } from './NextSessionRow';
+import { HomeRows } from './HomeRows';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
@@ -56,7 +56,7 @@ export function HomeScreen(): ReactElement {
         ) : (
           <Button label={translate('rooms.add')} onPress={() => setIsRoomSheetOpen(true)} />
         )}
-        <NextSessionRow />
+        <HomeRows hasRooms={hasRooms} />
       </View>
       <RoomSheet isOpen={isRoomSheetOpen} onClose={() => setIsRoomSheetOpen(false)} />
     </Screen>

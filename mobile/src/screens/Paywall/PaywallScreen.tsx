@@ -34,7 +34,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
 
   function continueFree(): void {
     if (reason !== 'planLimit') navigation.goBack();
-    else navigation.popTo('DescribeChore', roomId === undefined ? undefined : { roomId });
+    else navigation.replace('StarterPlans', { roomId });
   }
 
   const blocker = !hasStore ? 'unavailable' : !isOnline ? 'offline' : null;

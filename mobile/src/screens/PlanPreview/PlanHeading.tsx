@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Companion, CompanionMessage } from '../../components/companion';
 import { Icon, Text, Touchable } from '../../components/ui';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { formatStepSummary, joinFacts } from '../../locales/format';
 import { sizes, spacing } from '../../theme';
 import { TitleSheet } from './TitleSheet';
 import type { PlanEditor } from './usePlanEditor';
-import { useSheetState } from './useSheetState';
 
 type PlanHeadingProps = { editor: PlanEditor; roomName: string };
 

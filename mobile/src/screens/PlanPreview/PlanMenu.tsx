@@ -5,9 +5,9 @@ import { ActionSheet, ConfirmSheet, IconButton, type ActionSheetItem } from '../
 import { useErrorToast } from '../../components/useErrorToast';
 import type { Plan } from '../../db/plans';
 import { useDeletePlan } from '../../hooks/plans';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { ReportSheet } from './ReportSheet';
-import { useSheetState } from './useSheetState';
 
 type PlanMenuProps = { plan: Plan };
 

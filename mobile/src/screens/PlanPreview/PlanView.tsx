@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Screen, ScreenHeader } from '../../components/ui';
+import { translate } from '../../locales';
 import { PlanFooter } from './PlanFooter';
 import { PlanHeading } from './PlanHeading';
 import { PlanMenu } from './PlanMenu';
+import { RecurrenceChip } from './RecurrenceChip';
 import { StepList } from './StepList';
 import { usePlanEditor, type PlanEditorOptions } from './usePlanEditor';
 
@@ -22,11 +24,23 @@ export function PlanView({ roomName, ...editorOptions }: PlanViewProps): ReactEl
       isScrollable={false}
       contentStyle={styles.content}
       header={
-        <ScreenHeader onBack={navigation.goBack} trailing={plan && <PlanMenu plan={plan} />} />
+        <ScreenHeader
+          title={plan?.origin === 'starter' ? translate('starterPlans.label') : undefined}
+          onBack={navigation.goBack}
+          trailing={plan && <PlanMenu plan={plan} />}
+        />
       }
       footer={plan && <PlanFooter key={plan.id} plan={plan} roomName={roomName} />}
     >
-      <StepList editor={editor} header={<PlanHeading editor={editor} roomName={roomName} />} />
+      <StepList
+        editor={editor}
+        header={
+          <>
+            <PlanHeading editor={editor} roomName={roomName} />
+            {plan && <RecurrenceChip plan={plan} />}
+          </>
+        }
+      />
       <DiscardGuard hasUnsavedChanges={plan === null && editor.title !== initialTitle} />
     </Screen>
   );

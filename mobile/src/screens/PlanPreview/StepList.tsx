@@ -7,13 +7,13 @@ import { Icon, ListRow, Text, useToast } from '../../components/ui';
 import { useErrorToast } from '../../components/useErrorToast';
 import { LIMITS } from '../../domain/limits';
 import type { Step } from '../../domain/plan';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
 import { StepControls } from './StepControls';
 import { StepRow } from './StepRow';
 import { StepSheet } from './StepSheet';
 import type { PlanEditor } from './usePlanEditor';
-import { useSheetState } from './useSheetState';
 
 type StepListProps = { editor: PlanEditor; header: ReactElement };
 

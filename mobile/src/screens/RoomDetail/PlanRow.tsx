@@ -5,15 +5,16 @@ import { RowActions } from '../../components/RowActions';
 import { useSessionLauncher } from '../../components/session/SessionLauncherProvider';
 import { ActionSheet, ListRow } from '../../components/ui';
 import type { PlanSummary } from '../../db/plans';
+import { isRecurrenceDays } from '../../domain/recurrence';
 import { useDeletePlan } from '../../hooks/plans';
 import { translate } from '../../locales';
 import { formatStepSummary, joinFacts } from '../../locales/format';
 import { DeleteSheet } from './DeleteSheet';
 
-type PlanRowProps = { plan: PlanSummary; hasSeparator: boolean };
+type PlanRowProps = { plan: PlanSummary };
 
-export function PlanRow({ plan, hasSeparator }: PlanRowProps): ReactElement {
-  const { id: planId, title, steps, timesUsed } = plan;
+export function PlanRow({ plan }: PlanRowProps): ReactElement {
+  const { id: planId, title, steps, timesUsed, recurrenceDays } = plan;
   const navigation = useNavigation();
   const { launchSession } = useSessionLauncher();
   const deletePlan = useDeletePlan();
@@ -31,8 +32,11 @@ export function PlanRow({ plan, hasSeparator }: PlanRowProps): ReactElement {
         subtitle={joinFacts(
           formatStepSummary(steps),
           timesUsed > 0 ? translate('roomDetail.timesUsed', { count: timesUsed }) : null,
+          isRecurrenceDays(recurrenceDays)
+            ? translate(`recurrence.inlineLabels.${recurrenceDays}`)
+            : null,
         )}
-        hasSeparator={hasSeparator}
+        hasSeparator
         onPress={openPlan}
         trailing={
           <RowActions

@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CompanionMessage } from '../../components/companion';
+import { BrowseStartersRow } from '../../components/starterPlans/BrowseStartersRow';
 import { Button, SectionHeader, Text } from '../../components/ui';
 import type { PlanSummary } from '../../db/plans';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
 import { PlanRow } from './PlanRow';
+import { StarterSection } from './StarterSection';
 
 type PlanSectionsProps = { roomId: string; plans: readonly PlanSummary[] };
 
 function renderPlanRows(plans: readonly PlanSummary[]): ReactElement[] {
-  return plans.map((plan, index) => (
-    <PlanRow key={plan.id} plan={plan} hasSeparator={index < plans.length - 1} />
-  ));
+  return plans.map((plan) => <PlanRow key={plan.id} plan={plan} />);
 }
 
 export function PlanSections({ roomId, plans }: PlanSectionsProps): ReactElement {
@@ -28,10 +28,13 @@ export function PlanSections({ roomId, plans }: PlanSectionsProps): ReactElement
 
   if (plans.length === 0) {
     return (
-      <View style={styles.empty}>
-        <CompanionMessage pose="wave" message={translate('roomDetail.noPlans')} />
-        <Button {...newChoreAction} icon="add" />
-      </View>
+      <>
+        <View style={styles.empty}>
+          <CompanionMessage pose="wave" message={translate('roomDetail.noPlans')} />
+          <Button {...newChoreAction} icon="add" />
+        </View>
+        <StarterSection roomId={roomId} />
+      </>
     );
   }
 
@@ -47,6 +50,7 @@ export function PlanSections({ roomId, plans }: PlanSectionsProps): ReactElement
       )}
       {drafts.length > 0 && <SectionHeader title={translate('roomDetail.drafts')} />}
       {renderPlanRows(drafts)}
+      <BrowseStartersRow roomId={roomId} />
     </>
   );
 }

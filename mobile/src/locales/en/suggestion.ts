@@ -1,0 +1,20 @@
+export const suggestion = {
+  title: 'How long have you got?',
+  rowLabel: 'Tuft’s pick: %{title}, %{facts}. Pick something else',
+  next: 'Something else',
+  reasons: {
+    availableTime: 'This one fits, start to finish.',
+    longAbsence: 'Good to see you. Two minutes is plenty.',
+    lowMood: 'Low days get tiny jobs. How about this one?',
+    highMood: 'Let’s put that good day to use.',
+    firstClean: 'Something small, for a first win.',
+    recurrence: 'You like to repeat this one, and today suits it.',
+    idleRoom: 'This room would love a visit.',
+    savedPlan: 'One of your own, ready to go.',
+    default: 'A small change you’ll notice.',
+  },
+  newChoreMessage: 'Show me one thing that needs cleaning, and I’ll make it small.',
+  newChore: 'A new chore',
+  newChoreHint: 'In your own words',
+  reminderBody: '%{message}\nMy pick: %{title}',
+};

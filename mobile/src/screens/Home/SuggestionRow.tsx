@@ -1,0 +1,29 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { StartButton } from '../../components/starterPlans/StartButton';
+import { ListRow, RowIcon } from '../../components/ui';
+import { rankSuggestions, type RankingInput } from '../../domain/suggestion';
+import { translate } from '../../locales';
+import { formatSuggestionFacts } from './SuggestionPreview';
+import { useStartSuggestion } from './useStartSuggestion';
+
+type SuggestionRowProps = { rankingInput: RankingInput; onPress: () => void };
+
+export function SuggestionRow({ rankingInput, onPress }: SuggestionRowProps): ReactElement | null {
+  const startSuggestion = useStartSuggestion();
+  const [suggestion] = useMemo(() => rankSuggestions(rankingInput, 1), [rankingInput]);
+  if (!suggestion) return null;
+
+  const { title } = suggestion;
+  const facts = formatSuggestionFacts(suggestion);
+  return (
+    <ListRow
+      leading={<RowIcon name="flash-outline" />}
+      title={title}
+      subtitle={facts}
+      accessibilityLabel={translate('suggestion.rowLabel', { title, facts })}
+      onPress={onPress}
+      trailing={<StartButton planTitle={title} onPress={() => startSuggestion(suggestion)} />}
+    />
+  );
+}
