@@ -76,31 +76,6 @@ export async function discardAbandonedPhotos(executor: Executor): Promise<void> 
   for (const address of addresses) await discardPhoto(executor, address);
 }
 
-/**
- * Stores the server's version of a slot, unless a local change is pending. A null `key` is a
- * removal. The session need not have arrived yet, and no file is touched.
- */
-export async function applyRemotePhoto(
-  executor: Executor,
-  { sessionId, slot, key }: PhotoAddress & { key: string | null },
-): Promise<void> {
-  const address = { sessionId, slot };
-  if ((await executor.$count(pendingUploads, matchAddress(pendingUploads, address))) > 0) return;
-  if (key === null) {
-    await executor.delete(photos).where(matchAddress(photos, address));
-    return;
-  }
-  const remoteFile = { fileId: key, hasLocalFile: false, key };
-  await executor
-    .insert(photos)
-    .values({ ...address, ...remoteFile })
-    .onConflictDoUpdate({
-      target: [photos.sessionId, photos.slot],
-      set: remoteFile,
-      setWhere: sql`${photos.key} is not ${key}`,
-    });
-}
-
 export async function markPhotoDownloaded(executor: Executor, photo: Photo): Promise<void> {
   await executor
     .update(photos)

@@ -1,7 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useMoveStagedPhoto, useStagedPhoto } from '../../hooks/photos';
 import { translate } from '../../locales';
+import { spacing } from '../../theme';
 import { ListRow, Spinner } from '../ui';
 import { useErrorToast } from '../useErrorToast';
 import { PhotoMenu } from './PhotoMenu';
@@ -26,17 +28,24 @@ export function BeforePhotoRow({ roomId }: BeforePhotoRowProps): ReactElement {
   return (
     <PhotoMenu target={{ roomId }} hasPhoto={Boolean(photo)}>
       {(openMenu, isSaving) => (
-        <ListRow
-          icon={photo ? undefined : 'camera-outline'}
-          leading={photo && <PhotoThumbnail photo={photo} />}
-          title={translate('photos.slot.before')}
-          value={translate(photo ? 'photos.added' : 'photos.optional')}
-          trailing={isSaving && <Spinner />}
-          onPress={openMenu}
-          hasChevron={!isSaving}
-          hasSeparator
-        />
+        <View style={styles.container}>
+          {' '}
+          <ListRow
+            icon={photo ? undefined : 'camera-outline'}
+            leading={photo && <PhotoThumbnail photo={photo} />}
+            title={translate('photos.slot.before')}
+            value={translate(photo ? 'photos.added' : 'photos.optional')}
+            trailing={isSaving && <Spinner />}
+            onPress={openMenu}
+            hasChevron={!isSaving}
+            hasSeparator
+          />
+        </View>
       )}
     </PhotoMenu>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingTop: spacing.xs },
+});

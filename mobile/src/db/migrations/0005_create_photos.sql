@@ -15,7 +15,8 @@ CREATE TABLE `photos` (
 	`file_id` text NOT NULL,
 	`has_local_file` integer NOT NULL,
 	`key` text,
-	PRIMARY KEY(`session_id`, `slot`)
+	PRIMARY KEY(`session_id`, `slot`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `picker_targets` (
@@ -30,8 +31,3 @@ CREATE TABLE `staged_photos` (
 	FOREIGN KEY (`room_id`) REFERENCES `rooms`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`plan_id`) REFERENCES `plans`(`id`) ON UPDATE no action ON DELETE cascade
 );
---> statement-breakpoint
-CREATE TRIGGER `delete_session_photos` AFTER DELETE ON `sessions`
-BEGIN
-	DELETE FROM `photos` WHERE `session_id` = old.`id`;
-END;

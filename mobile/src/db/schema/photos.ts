@@ -8,11 +8,9 @@ import { sessions } from './sessions';
 export const photos = sqliteTable(
   'photos',
   {
-    /**
-     * Not a foreign key: a pull can deliver a photo before its session. The trigger
-     * `delete_session_photos` cascades a session's deletion instead.
-     */
-    sessionId: text('session_id').notNull(),
+    sessionId: text('session_id')
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
     slot: text('slot').$type<PhotoSlot>().notNull(),
     /** The stem of the file names. Never a URI, because iOS moves the container on update. */
     fileId: text('file_id').notNull(),

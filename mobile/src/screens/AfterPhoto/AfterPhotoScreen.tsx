@@ -1,10 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoComparison } from '../../components/photos/PhotoComparison';
 import { usePhotoCapture } from '../../components/photos/usePhotoCapture';
-import { Button, Notice, Screen, Text, useAnnouncement } from '../../components/ui';
+import { Button, Notice, Screen, Text, useAndroidBack, useAnnouncement } from '../../components/ui';
 import { useSessionPhotos } from '../../hooks/photos';
 import { translate } from '../../locales';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -26,16 +25,7 @@ export function AfterPhotoScreen({
   const { pendingSource, deniedSource } = capture;
   const title = translate('photos.afterTitle');
   useAnnouncement(title);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        showCelebration();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [showCelebration]),
-  );
+  useAndroidBack(showCelebration);
 
   return (
     <Screen
