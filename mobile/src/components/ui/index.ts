@@ -12,6 +12,7 @@ export { useBottomInset, useTabBarInset } from './insets';
 export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';
 export { Notice } from './Notice';
+export { ProgressTrack } from './ProgressTrack';
 export { RowIcon } from './RowIcon';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';

@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { backup } from './backup';
 export { celebration } from './celebration';
 export { checkIn } from './checkIn';
 export { common } from './common';

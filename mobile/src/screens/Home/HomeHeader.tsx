@@ -7,9 +7,15 @@ import type { Streak } from '../../domain/streak';
 import { translate } from '../../locales';
 import { StreakChip } from './StreakChip';
 
-type HomeHeaderProps = { houseState: HouseState; streak: Streak; hasRooms: boolean };
+type HomeHeaderProps = {
+  houseState: HouseState;
+  streak: Streak;
+  hasRooms: boolean;
+  isRestoring: boolean;
+};
 
-function getSubtitle({ houseState, streak, hasRooms }: HomeHeaderProps): string {
+function getSubtitle({ houseState, streak, hasRooms, isRestoring }: HomeHeaderProps): string {
+  if (isRestoring) return translate('backup.restoreSubtitle');
   if (!hasRooms) return translate('home.noRoomsSubtitle');
   if (!streak.isActive && streak.best > 0) return translate('home.welcomeBack');
   return translate(`home.stateSubtitles.${houseState}`);
@@ -20,7 +26,7 @@ export function HomeHeader(props: HomeHeaderProps): ReactElement {
     <ScreenHeader
       title={getHouseStateName(props.houseState)}
       subtitle={getSubtitle(props)}
-      trailing={<StreakChip streak={props.streak} />}
+      trailing={!props.isRestoring && <StreakChip streak={props.streak} />}
     />
   );
 }

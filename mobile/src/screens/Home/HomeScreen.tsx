@@ -3,10 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SignInRequiredNotice } from '../../components/account/SignInRequiredNotice';
+import { PermissionOfferSheet } from '../../components/backup/PermissionOfferSheet';
+import { RestoreProgress } from '../../components/backup/RestoreProgress';
 import { CompanionMessage } from '../../components/companion';
 import { QueryFallback } from '../../components/QueryFallback';
 import { RoomSheet } from '../../components/rooms/RoomSheet';
 import { Button, Screen } from '../../components/ui';
+import { useRestoreState } from '../../hooks/backup';
 import { useRooms } from '../../hooks/rooms';
 import { useHouseState } from '../../hooks/useHouseState';
 import { useStreak } from '../../hooks/useStreak';
@@ -21,32 +24,46 @@ export function HomeScreen(): ReactElement {
   const rooms = useRooms();
   const houseState = useHouseState();
   const streak = useStreak();
+  const restore = useRestoreState();
   const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
 
-  if (!rooms.data || !houseState.data || !streak.data) {
+  if (!rooms.data || !houseState.data || !streak.data || !restore.data) {
     return (
       <Screen hasTabBar>
-        <QueryFallback queries={[rooms, houseState, streak]} />
+        <QueryFallback queries={[rooms, houseState, streak, restore]} />
       </Screen>
     );
   }
 
   const hasRooms = rooms.data.length > 0;
+  const { progress, isPermissionOfferPending } = restore.data;
+  const isRestoring = progress !== null;
+  const needsFirstRoom = !hasRooms && !isRestoring;
 
   return (
     <Screen
       hasTabBar
-      header={<HomeHeader houseState={houseState.data} streak={streak.data} hasRooms={hasRooms} />}
+      header={
+        <HomeHeader
+          houseState={houseState.data}
+          streak={streak.data}
+          hasRooms={hasRooms}
+          isRestoring={isRestoring}
+        />
+      }
       contentStyle={styles.content}
     >
       <SignInRequiredNotice />
       <DollhouseViewport
         rooms={rooms.data}
         state={houseState.data}
-        isCompanionInAttic={hasRooms}
+        isCompanionInAttic={!needsFirstRoom}
         onRoomPress={(roomId) => navigation.navigate('RoomDetail', { roomId })}
       />
-      {!hasRooms && <CompanionMessage pose="wave" message={translate('home.firstRoomPrompt')} />}
+      {isRestoring && <RestoreProgress progress={progress} />}
+      {needsFirstRoom && (
+        <CompanionMessage pose="wave" message={translate('home.firstRoomPrompt')} />
+      )}
       <View style={styles.actions}>
         {hasRooms ? (
           <Button
@@ -54,11 +71,16 @@ export function HomeScreen(): ReactElement {
             onPress={() => navigation.navigate('DescribeChore')}
           />
         ) : (
-          <Button label={translate('rooms.add')} onPress={() => setIsRoomSheetOpen(true)} />
+          <Button
+            label={translate('rooms.add')}
+            variant={isRestoring ? 'text' : 'primary'}
+            onPress={() => setIsRoomSheetOpen(true)}
+          />
         )}
         <HomeRows hasRooms={hasRooms} />
       </View>
       <RoomSheet isOpen={isRoomSheetOpen} onClose={() => setIsRoomSheetOpen(false)} />
+      <PermissionOfferSheet isPending={isPermissionOfferPending} />
     </Screen>
   );
 }

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 
+import { RestoreProgress } from '../../components/backup/RestoreProgress';
 import { Companion } from '../../components/companion';
 import { QueryFallback } from '../../components/QueryFallback';
 import { RoomSheet } from '../../components/rooms/RoomSheet';
 import { EmptyState, Screen, ScreenHeader, useTabBarInset } from '../../components/ui';
+import { useRestoreState } from '../../hooks/backup';
 import { useRooms } from '../../hooks/rooms';
 import { useToday } from '../../hooks/useToday';
 import { translate } from '../../locales';
@@ -16,10 +18,12 @@ const COMPANION_SIZE = 140;
 export function RoomsScreen(): ReactElement {
   const navigation = useNavigation();
   const rooms = useRooms();
+  const restore = useRestoreState();
   const today = useToday();
   const tabBarInset = useTabBarInset();
   const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
   const roomCount = rooms.data?.length ?? 0;
+  const restoreProgress = restore.data?.progress;
 
   return (
     <>
@@ -28,8 +32,9 @@ export function RoomsScreen(): ReactElement {
         isScrollable={roomCount === 0}
         header={<ScreenHeader title={translate('rooms.title')} />}
       >
-        {!rooms.data && <QueryFallback queries={[rooms]} />}
-        {rooms.data?.length === 0 && (
+        {!(rooms.data && restore.data) && <QueryFallback queries={[rooms, restore]} />}
+        {typeof restoreProgress === 'number' && <RestoreProgress progress={restoreProgress} />}
+        {rooms.data?.length === 0 && restoreProgress === null && (
           <EmptyState
             illustration={<Companion pose="wave" size={COMPANION_SIZE} />}
             title={translate('rooms.emptyTitle')}
@@ -37,7 +42,7 @@ export function RoomsScreen(): ReactElement {
             action={{ label: translate('rooms.addFirst'), onPress: () => setIsRoomSheetOpen(true) }}
           />
         )}
-        {roomCount > 0 && (
+        {roomCount > 0 && restore.data && (
           <FlashList
             data={rooms.data}
             keyExtractor={(room) => room.id}

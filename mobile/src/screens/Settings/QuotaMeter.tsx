@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/ui';
+import { ProgressTrack, Text } from '../../components/ui';
 import { useQuota } from '../../hooks/account';
 import { useToday } from '../../hooks/useToday';
 import { translate } from '../../locales';
 import { formatDate, joinFacts } from '../../locales/format';
-import { radii, spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 
 export function QuotaMeter(): ReactElement {
-  const { colors } = useTheme();
   const { usedCount, limit, resetsOn } = useQuota();
   const today = useToday();
   const title = translate('settings.quotaTitle');
@@ -24,9 +23,7 @@ export function QuotaMeter(): ReactElement {
         <Text style={styles.title}>{title}</Text>
         <Text variant="rowStrong">{usage}</Text>
       </View>
-      <View style={[styles.track, { backgroundColor: colors.background }]}>
-        <View style={[styles.fill, { flex: usedCount / limit, backgroundColor: colors.accent }]} />
-      </View>
+      <ProgressTrack fraction={usedCount / limit} />
       {reset !== null && <Text variant="secondary">{reset}</Text>}
     </View>
   );
@@ -36,6 +33,4 @@ const styles = StyleSheet.create({
   meter: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  track: { height: spacing.xs, flexDirection: 'row', borderRadius: radii.full },
-  fill: { borderRadius: radii.full },
 });

@@ -8,6 +8,7 @@ import { AccountSection } from './AccountSection';
 import { AiConsentSection } from './AiConsentSection';
 import { AppearanceSection } from './AppearanceSection';
 import { AudioDefaultSection } from './AudioDefaultSection';
+import { BackupSection } from './BackupSection';
 import { ProfileSection } from './ProfileSection';
 import { SubscriptionSection } from './SubscriptionSection';
 
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <AudioDefaultSection />
       <AppearanceSection />
       <AiConsentSection />
+      <BackupSection />
       <AboutSection />
       <AccountSection />
     </Screen>

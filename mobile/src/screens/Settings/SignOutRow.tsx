@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet, ListRow } from '../../components/ui';
 import { useErrorToast } from '../../components/useErrorToast';
 import { useAuthController } from '../../context/AuthProvider';
+import { useBackupStatus } from '../../hooks/backup';
 import { translate } from '../../locales';
 
 export function SignOutRow(): ReactElement {
   const { signOut } = useAuthController();
   const runWithErrorToast = useErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { data: status } = useBackupStatus();
+  const unsavedCount = status ? status.waitingCount + status.refusedRecords.length : 0;
 
   return (
     <>
@@ -22,8 +25,14 @@ export function SignOutRow(): ReactElement {
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={translate('settings.signOutTitle')}
-        message={translate('settings.signOutMessage')}
-        confirmLabel={translate('settings.signOutConfirm')}
+        message={
+          unsavedCount > 0
+            ? translate('backup.signOutWarning', { count: unsavedCount })
+            : translate('settings.signOutMessage')
+        }
+        confirmLabel={translate(
+          unsavedCount > 0 ? 'backup.signOutAnyway' : 'settings.signOutConfirm',
+        )}
         cancelLabel={translate('settings.staySignedIn')}
         onConfirm={() => runWithErrorToast(signOut)}
       />

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmSheet, ListRow } from '../../components/ui';
+import { useErrorToast } from '../../components/useErrorToast';
+import type { RefusedRecord } from '../../db/outbox';
+import { useRetryBackup } from '../../hooks/backup';
+import { translate } from '../../locales';
+import { formatDate, joinFacts } from '../../locales/format';
+
+type RefusedRecordsRowProps = { records: RefusedRecord[] };
+
+const MAX_LISTED_COUNT = 5;
+
+function describeRecord({ kind, recordId, label, reason }: RefusedRecord): string {
+  const isKeyedByDate = kind === 'checkIn' || kind === 'cleanedDate';
+  return joinFacts(
+    translate(`backup.kinds.${kind}`),
+    isKeyedByDate ? formatDate(recordId) : label,
+    translate(`backup.refusalReasons.${reason}`),
+  );
+}
+
+export function RefusedRecordsRow({ records }: RefusedRecordsRowProps): ReactElement | null {
+  const retryBackup = useRetryBackup();
+  const runWithErrorToast = useErrorToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (records.length === 0) return null;
+
+  const title = translate('backup.refused', { count: records.length });
+  const lines = records.slice(0, MAX_LISTED_COUNT).map(describeRecord);
+  const unlistedCount = records.length - lines.length;
+  if (unlistedCount > 0) lines.push(translate('backup.refusedMore', { count: unlistedCount }));
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={translate('backup.refusedHint')}
+        icon="cloud-offline-outline"
+        hasChevron
+        hasSeparator
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={title}
+        message={lines.join('\n\n')}
+        confirmLabel={translate('backup.retry')}
+        onConfirm={() => {
+          setIsSheetOpen(false);
+          return runWithErrorToast(retryBackup);
+        }}
+      />
+    </>
+  );
+}
