@@ -10,6 +10,7 @@ import { createReminderService } from '../src/services/reminders';
 import type { Services } from '../src/services/types';
 import { createAccountFixture } from './factories';
 import { createFakeAppleSignIn } from './fakes/appleSignIn';
+import { FakeAudio, FakeVideoLoop } from './fakes/FakeAudio';
 import { FakeBillingService } from './fakes/FakeBillingService';
 import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeServer } from './fakes/FakeServer';
@@ -40,6 +41,7 @@ export class TestDevice {
   readonly services;
   readonly isOnline = createObservable(true);
   readonly isForeground = createObservable(true);
+  readonly audio = new FakeAudio();
   readonly notifications = new FakeNotifications();
   readonly photos = new FakePhotoServices();
   readonly sockets = new FakeSockets();
@@ -60,6 +62,8 @@ export class TestDevice {
       billing: new FakeBillingService(),
       openBrowser: jest.fn(async (_url: string) => {}),
       setNativeColorScheme: jest.fn(),
+      audio: this.audio,
+      VideoLoop: FakeVideoLoop,
       clock: { ...systemClock, now: () => this.nowMs },
       lifecycle: { isForeground: this.isForeground },
       network: { isOnline: this.isOnline },

@@ -14,6 +14,8 @@ jest.mock(
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
+  digestStringAsync: async (_algorithm: string, text: string) =>
+    jest.requireActual('node:crypto').hash('sha256', text),
 }));
 
 setUpTests();

@@ -5,6 +5,7 @@ import { createReminderService } from '../../src/services/reminders';
 import type { Services } from '../../src/services/types';
 import { browserNotificationDriver } from './browserNotifications';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { BrowserVideoLoop } from './BrowserVideoLoop';
 import { fakeAppleSignIn } from './fakeAppleSignIn';
 import { getBrowserPhotoDirectory } from './photoDirectory';
 
@@ -17,6 +18,7 @@ export function createBrowserServices({ lifecycle, timePicker }: Services): Part
     systemSettings: { open: () => Promise.resolve(alert('A phone opens its settings here.')) },
     timePicker: { ...timePicker, Picker: BrowserTimePicker },
     getPhotoDirectory: getBrowserPhotoDirectory,
+    VideoLoop: BrowserVideoLoop,
     secureStorage: AsyncStorage,
     SheetTextInput: TextInput,
   };

@@ -18,6 +18,8 @@ import { saveRecord } from '../db/syncedRecords';
 import { getHouseState } from '../domain/houseState';
 import { toLocalDate } from '../domain/localDate';
 import type { PlanSource } from '../domain/planCandidates';
+import { getAllowedAudioMode } from '../domain/sound';
+import { readIsPro } from './entitlement';
 import { saveTransition } from './sessionEvents';
 import { ensureStarterCopy } from './starterPlans';
 
@@ -53,6 +55,7 @@ export function startSession(
 
     const content = await prepareContent(executor, source, now);
     const room = (await listRooms(executor, today)).find(({ id }) => id === content.roomId);
+    const { audioDefault } = getCachedAccount(scope.accountCache.get());
     const sessionId = randomUUID();
     await saveSession(
       executor,
@@ -62,7 +65,7 @@ export function startSession(
         outcomes: [],
         substepOutcomes: null,
         state: 'active',
-        audioMode: getCachedAccount(scope.accountCache.get()).audioDefault,
+        audioMode: getAllowedAudioMode(audioDefault, readIsPro(scope)),
         initialHouseState: getHouseState(await findLastCleanedDate(executor, today), today),
         initialRoomState: getHouseState(room?.lastCleanedOn ?? null, today),
         activeDurationMs: 0,

@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 
+import { SCENE_CHOICES } from '../domain/sound';
 import type { KeyValueStorage } from '../services/storage';
 import { loadPersistedStore, type PersistedStore } from './persistedStore';
 
 /** Choices that stay on this device. Every entry has a default, so entries can be added freely. */
 const preferencesSchema = v.object({
+  ambientScene: v.optional(v.picklist(SCENE_CHOICES), 'rain'),
+  shouldPlayWhenLocked: v.optional(v.boolean(), false),
   appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
   hasAiConsent: v.optional(v.boolean(), false),
   isStepTimerEnabled: v.optional(v.boolean(), false),

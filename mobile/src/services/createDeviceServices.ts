@@ -8,6 +8,7 @@ import appConfig from '../../app.json';
 import { nativeAppleSignIn } from './appleSignIn';
 import { systemClock } from './clock';
 import { setNativeColorScheme } from './colorScheme';
+import { expoAudio } from './expoAudio';
 import { expoNotificationDriver } from './expoNotifications';
 import { createAppLifecycle } from './lifecycle';
 import { createNetworkMonitor } from './network';
@@ -21,6 +22,7 @@ import { secureStorage } from './storage';
 import { expoSystemSettings } from './systemSettings';
 import { nativeTimePicker } from './timePicker';
 import type { Services } from './types';
+import { ExpoVideoLoop } from './videoLoop';
 
 export function createDeviceServices(apiUrl: string): Services {
   const lifecycle = createAppLifecycle();
@@ -33,6 +35,8 @@ export function createDeviceServices(apiUrl: string): Services {
     billing: null,
     openBrowser: openBrowserAsync,
     setNativeColorScheme,
+    audio: expoAudio,
+    VideoLoop: ExpoVideoLoop,
     clock: systemClock,
     lifecycle,
     network: createNetworkMonitor(),

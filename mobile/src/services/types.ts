@@ -1,8 +1,10 @@
 import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
 
 import type { SheetTextInputComponent } from '../components/ui';
 import type { Appearance } from '../theme';
 import type { AppleSignInService } from './appleSignIn';
+import type { AudioService } from './audio';
 import type { BillingService } from './billing';
 import type { Clock } from './clock';
 import type { AppLifecycle } from './lifecycle';
@@ -15,6 +17,7 @@ import type { SqliteDriver } from './sqlite';
 import type { KeyValueStorage } from './storage';
 import type { SystemSettings } from './systemSettings';
 import type { TimePickerService } from './timePicker';
+import type { VideoLoopProps } from './videoLoop';
 
 /** Everything that the app takes from its device. An entry point builds it. */
 export interface Services {
@@ -28,6 +31,8 @@ export interface Services {
   billing: BillingService | null;
   openBrowser: (url: string) => Promise<unknown>;
   setNativeColorScheme: (appearance: Appearance) => void;
+  audio: AudioService;
+  VideoLoop: ComponentType<VideoLoopProps>;
   clock: Clock;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;

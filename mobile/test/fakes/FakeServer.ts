@@ -15,6 +15,7 @@ export interface FakeRequest {
 interface FakeReply {
   status: number;
   data?: unknown;
+  headers?: Record<string, string>;
 }
 
 type Handler = (request: FakeRequest) => FakeReply | Promise<FakeReply>;
@@ -83,9 +84,10 @@ export class FakeServer {
     };
     this.requests.push(request);
     const match = this.handlers.find(({ route }) => matchesRoute(route, request));
-    const { status, data } = (await match?.handler(request)) ?? createErrorReply(404, 'not_found');
+    const reply = (await match?.handler(request)) ?? createErrorReply(404, 'not_found');
+    const { status, data, headers = {} } = reply;
 
-    const response = { status, data, statusText: '', headers: {}, config };
+    const response = { status, data, statusText: '', headers, config };
     if (status < 400) return response;
     throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_REQUEST, config, null, response);
   };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CurrentTask } from '../../domain/currentTask';
 import { getTextLength } from '../../domain/text';
 import { translate } from '../../locales';
+import { getTaskText } from '../../locales/composeNarration';
 import { joinFacts } from '../../locales/format';
 import { spacing } from '../../theme';
 import { Text, useAnnouncement } from '../ui';
@@ -13,11 +14,6 @@ type TaskViewProps = { task: CurrentTask; position: string; isRunning: boolean }
 
 /** Longer text would not fit a 375 x 667 screen in the `step` variant. */
 const MAX_LARGE_TEXT_LENGTH = 80;
-
-function getTaskText(task: CurrentTask): string {
-  if (task.type === 'substep') return task.text;
-  return task.type === 'oneMinute' ? translate('session.oneMinute') : task.step.text;
-}
 
 export function TaskView({ task, position, isRunning }: TaskViewProps): ReactElement {
   const text = getTaskText(task);

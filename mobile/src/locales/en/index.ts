@@ -21,6 +21,7 @@ export { session } from './session';
 export { sessionStart } from './sessionStart';
 export { settings } from './settings';
 export { starterPlans } from './starterPlans';
+export { sound } from './sound';
 export { subscription } from './subscription';
 export { suggestion } from './suggestion';
 export { tabs } from './tabs';

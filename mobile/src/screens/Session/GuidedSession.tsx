@@ -9,7 +9,9 @@ import { SessionControls } from '../../components/session/SessionControls';
 import { SessionHouse } from '../../components/session/SessionHouse';
 import { SessionProgressBar } from '../../components/session/SessionProgressBar';
 import { TaskView } from '../../components/session/TaskView';
-import { IconButton, Screen, ScreenHeader } from '../../components/ui';
+import { getAudioModeOptions } from '../../components/sound/audioModeOptions';
+import { SceneStage } from '../../components/sound/SceneStage';
+import { IconButton, Screen, ScreenHeader, SegmentedControl } from '../../components/ui';
 import type { Session } from '../../db/sessions';
 import { getCurrentTask } from '../../domain/currentTask';
 import { selectEncouragement } from '../../domain/encouragement';
@@ -18,11 +20,13 @@ import { countCompletedSteps } from '../../domain/session';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
 import { useSessionActions } from './useSessionActions';
+import { useSessionSound } from './useSessionSound';
 
 type GuidedSessionProps = { session: Session; onLeave: () => void };
 
 export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactElement {
   const actions = useSessionActions(session, onLeave);
+  const sound = useSessionSound(session);
   const { state, outcomes, initialHouseState } = session;
   const task = getCurrentTask(session);
   const isActive = state === 'active';
@@ -59,19 +63,33 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
         </>
       }
       footer={
-        <SessionControls
-          task={task}
-          state={state}
-          isExpanding={actions.isExpanding}
-          onEvent={actions.applyEvent}
-          onExpand={() => void actions.expandCurrentStep()}
-        />
+        <>
+          <SegmentedControl
+            label={translate('sound.modeLabel')}
+            options={getAudioModeOptions()}
+            value={sound.mode}
+            onChange={sound.selectMode}
+          />
+          <SessionControls
+            task={task}
+            state={state}
+            isExpanding={actions.isExpanding}
+            onEvent={actions.applyEvent}
+            onExpand={() => void actions.expandCurrentStep()}
+          />
+        </>
       }
       contentStyle={styles.content}
     >
       {isActive && <KeepAwake />}
       <View style={styles.stage}>
-        <SessionHouse roomId={session.roomId} state={houseState} milestoneCount={milestoneCount} />
+        <SceneStage mode={sound.mode} isActive={sound.isActive} playback={sound.playback}>
+          <SessionHouse
+            roomId={session.roomId}
+            state={houseState}
+            milestoneCount={milestoneCount}
+          />
+        </SceneStage>
         <TaskView task={task} position={position} isRunning={isActive} />
         {outcomes.length === 0 && <BeforePhotoOffer sessionId={session.id} />}
       </View>

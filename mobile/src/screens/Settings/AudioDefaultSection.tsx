@@ -1,31 +1,24 @@
 import type { ReactElement } from 'react';
 
-import type { IconName } from '../../components/ui';
-import { AUDIO_MODES, type AudioMode } from '../../domain/account';
+import { getAudioModeOptions } from '../../components/sound/audioModeOptions';
+import { SoundSettingRows } from '../../components/sound/SoundSettingRows';
 import { translate } from '../../locales';
 import { ChoiceSection } from './ChoiceSection';
 import { useAudioDefault } from './useAudioDefault';
-
-const ICONS: Record<AudioMode, IconName> = {
-  voice: 'mic-outline',
-  ambient: 'musical-notes-outline',
-  off: 'volume-mute-outline',
-};
 
 export function AudioDefaultSection(): ReactElement {
   const { audioDefault, selectAudioDefault } = useAudioDefault();
 
   return (
-    <ChoiceSection
-      title={translate('settings.audioTitle')}
-      options={AUDIO_MODES.map((mode) => ({
-        value: mode,
-        label: translate(`settings.audioModes.${mode}`),
-        icon: ICONS[mode],
-      }))}
-      value={audioDefault}
-      hint={translate(`settings.audioHints.${audioDefault}`)}
-      onChange={selectAudioDefault}
-    />
+    <>
+      <ChoiceSection
+        title={translate('settings.audioTitle')}
+        options={getAudioModeOptions()}
+        value={audioDefault}
+        hint={translate(`settings.audioHints.${audioDefault}`)}
+        onChange={selectAudioDefault}
+      />
+      <SoundSettingRows />
+    </>
   );
 }

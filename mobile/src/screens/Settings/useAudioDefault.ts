@@ -1,8 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-
+import { useVoicePaywall } from '../../components/sound/useVoicePaywall';
 import { useErrorToast } from '../../components/useErrorToast';
 import type { AudioMode } from '../../domain/account';
+import { getAllowedAudioMode } from '../../domain/sound';
 import { useAccount, useUpdateAccountSettings } from '../../hooks/account';
 import { useIsPro } from '../../hooks/subscription';
 
@@ -13,28 +12,18 @@ interface AudioDefault {
 }
 
 export function useAudioDefault(): AudioDefault {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isPro = useIsPro();
   const { audioDefault } = useAccount();
   const updateAccountSettings = useUpdateAccountSettings();
   const runWithErrorToast = useErrorToast();
-  const isVoiceRequestedRef = useRef(false);
-
-  useEffect(() => {
-    if (!isFocused || !isVoiceRequestedRef.current) return;
-    isVoiceRequestedRef.current = false;
-    if (isPro) void runWithErrorToast(() => updateAccountSettings({ audioDefault: 'voice' }));
-  }, [isFocused, isPro, runWithErrorToast, updateAccountSettings]);
+  const openPaywall = useVoicePaywall(() =>
+    runWithErrorToast(() => updateAccountSettings({ audioDefault: 'voice' })),
+  );
 
   async function selectAudioDefault(mode: AudioMode): Promise<void> {
     if (mode !== 'voice' || isPro) return updateAccountSettings({ audioDefault: mode });
-    isVoiceRequestedRef.current = true;
-    navigation.navigate('Paywall', { reason: 'voice' });
+    openPaywall();
   }
 
-  return {
-    audioDefault: audioDefault === 'voice' && !isPro ? 'ambient' : audioDefault,
-    selectAudioDefault,
-  };
+  return { audioDefault: getAllowedAudioMode(audioDefault, isPro), selectAudioDefault };
 }

@@ -1,0 +1,63 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { AudioMode } from '../../domain/account';
+import { usePreferences } from '../../hooks/account';
+import type { SessionPlayback } from '../../hooks/sound';
+import { translate } from '../../locales';
+import { sizes, spacing } from '../../theme';
+import { IconButton } from '../ui';
+import { SceneBackdrop } from './SceneBackdrop';
+import { SCENE_ICONS } from './scenes';
+import { SceneSheet } from './SceneSheet';
+
+type SceneStageProps = {
+  mode: AudioMode;
+  isActive: boolean;
+  playback: SessionPlayback;
+  children: ReactNode;
+};
+
+const MIN_ASPECT_RATIO = 1.15;
+
+/** Shows `children` in the ambient scene, with the sound's controls in the upper corners. */
+export function SceneStage({ mode, isActive, playback, children }: SceneStageProps): ReactElement {
+  const { ambientScene: scene } = usePreferences();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { width: windowWidth } = useWindowDimensions();
+  const width = Math.min(windowWidth, sizes.maxContentWidth) - 2 * spacing.screenInset;
+  const { isInterrupted, replay } = playback;
+
+  return (
+    <View style={[styles.stage, { maxHeight: width / MIN_ASPECT_RATIO }]}>
+      {scene !== 'none' && <SceneBackdrop scene={scene} isPlaying={isActive && mode !== 'off'} />}
+      {children}
+      {isActive && (isInterrupted || mode === 'voice') && (
+        <View style={[styles.corner, styles.start]}>
+          <IconButton
+            icon={isInterrupted ? 'play' : 'repeat'}
+            label={translate(isInterrupted ? 'sound.play' : 'sound.repeat')}
+            tone="accent"
+            onPress={replay}
+          />
+        </View>
+      )}
+      <View style={[styles.corner, styles.end]}>
+        <IconButton
+          icon={SCENE_ICONS[scene]}
+          label={translate('sound.changeScene', { scene: translate(`sound.scenes.${scene}`) })}
+          tone="accent"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </View>
+      <SceneSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: spacing.xxs },
+  corner: { position: 'absolute', top: spacing.xs },
+  start: { start: spacing.xs },
+  end: { end: spacing.xs },
+});

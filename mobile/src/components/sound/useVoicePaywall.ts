@@ -1,0 +1,26 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useIsPro } from '../../hooks/subscription';
+
+/** Returns a function that opens the Paywall. `onSubscribed` runs on a return with Pro. */
+export function useVoicePaywall(onSubscribed: () => unknown): () => void {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isPro = useIsPro();
+  const isOpenRef = useRef(false);
+
+  const handleReturn = useEffectEvent(() => {
+    if (isOpenRef.current && isPro) onSubscribed();
+    isOpenRef.current = false;
+  });
+
+  useEffect(() => {
+    if (isFocused) handleReturn();
+  }, [isFocused]);
+
+  return () => {
+    isOpenRef.current = true;
+    navigation.navigate('Paywall', { reason: 'voice' });
+  };
+}

@@ -1,0 +1,21 @@
+import type { AmbientScene, AudioFocus } from '../domain/sound';
+
+/**
+ * `interrupted` is a pause by the system: a call, a disconnected output or a lock-screen control.
+ * `resumed` can follow it.
+ */
+export type PlaybackEvent = 'finished' | 'failed' | 'interrupted' | 'resumed';
+
+export type PlaybackListener = (event: PlaybackEvent) => void;
+
+export interface Playback {
+  /** `volume` is 0 to 1. */
+  setVolume: (volume: number) => void;
+  /** Releases the player. No event follows. */
+  stop: () => void;
+}
+
+export interface AudioService {
+  playLoop: (scene: AmbientScene, focus: AudioFocus, listener: PlaybackListener) => Playback;
+  playClip: (uri: string, focus: AudioFocus, listener: PlaybackListener) => Playback;
+}
