@@ -68,6 +68,7 @@ export class TestDevice {
       lifecycle: { isForeground: this.isForeground },
       network: { isOnline: this.isOnline },
       reminders: createReminderService(this.notifications, this),
+      sharing: { shareView: jest.fn(async () => {}) },
       systemSettings: { open: jest.fn(async () => {}) },
       timePicker: { Picker: FakeTimePicker, uses24HourClock: jest.fn(() => true) },
       ...this.photos.services,

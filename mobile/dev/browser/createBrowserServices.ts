@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { createReminderService } from '../../src/services/reminders';
 import type { Services } from '../../src/services/types';
 import { browserNotificationDriver } from './browserNotifications';
+import { browserSharing } from './browserSharing';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { BrowserVideoLoop } from './BrowserVideoLoop';
 import { fakeAppleSignIn } from './fakeAppleSignIn';
@@ -15,6 +16,7 @@ export function createBrowserServices({ lifecycle, timePicker }: Services): Part
     appleSignIn: fakeAppleSignIn,
     setNativeColorScheme: () => {},
     reminders: createReminderService(browserNotificationDriver, lifecycle),
+    sharing: browserSharing,
     systemSettings: { open: () => Promise.resolve(alert('A phone opens its settings here.')) },
     timePicker: { ...timePicker, Picker: BrowserTimePicker },
     getPhotoDirectory: getBrowserPhotoDirectory,

@@ -33,6 +33,11 @@ export function formatDateWithYear(timestamp: number): string {
   return format(timestamp, translate('dates.dayWithYearPattern'));
 }
 
+/** "Feb 2027" */
+export function formatMonth(date: LocalDate): string {
+  return format(parseISO(date), translate('dates.monthPattern'));
+}
+
 /** "Sunday, January 10" */
 export function formatLongDate(date: LocalDate): string {
   return format(parseISO(date), translate('dates.longDayPattern'));

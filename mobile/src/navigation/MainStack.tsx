@@ -9,6 +9,7 @@ import { RegeneratePlanScreen } from '../screens/DescribeChore/RegeneratePlanScr
 import { LetterScreen } from '../screens/Letters/LetterScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PlanPreviewScreen } from '../screens/PlanPreview/PlanPreviewScreen';
+import { ProgressScreen } from '../screens/Progress/ProgressScreen';
 import { RoomDetailScreen } from '../screens/RoomDetail/RoomDetailScreen';
 import { SessionScreen } from '../screens/Session/SessionScreen';
 import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScreen';
@@ -24,6 +25,7 @@ export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Progress" component={ProgressScreen} />
       <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />

@@ -12,6 +12,7 @@ export type StackRoutes = {
   Welcome: undefined;
   SignIn: { email: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Progress: undefined;
   RoomDetail: { roomId: string };
   DescribeChore: { roomId: string } | undefined;
   /** Opens a stored plan, or starts a manual one in `roomId`. */

@@ -16,6 +16,7 @@ import { getExpoPhotoDirectory } from './photoDirectory';
 import { expoPhotoPicker } from './photoPicker';
 import { createReminderService } from './reminders';
 import { resizeImage } from './resizeImage';
+import { expoSharing } from './sharing';
 import { openWebSocket } from './socket';
 import { expoSqliteDriver } from './sqlite';
 import { secureStorage } from './storage';
@@ -44,6 +45,7 @@ export function createDeviceServices(apiUrl: string): Services {
     resizeImage,
     getPhotoDirectory: getExpoPhotoDirectory,
     reminders: createReminderService(expoNotificationDriver, lifecycle),
+    sharing: expoSharing,
     systemSettings: expoSystemSettings,
     timePicker: nativeTimePicker,
     secureStorage,

@@ -12,6 +12,7 @@ import type { NetworkMonitor } from './network';
 import type { PhotoDirectory } from './photoDirectory';
 import type { PhotoPicker } from './photoPicker';
 import type { ReminderService } from './reminders';
+import type { SharingService } from './sharing';
 import type { OpenSocket } from './socket';
 import type { SqliteDriver } from './sqlite';
 import type { KeyValueStorage } from './storage';
@@ -40,6 +41,7 @@ export interface Services {
   resizeImage: (uri: string, maxEdgePixels: number) => Promise<string>;
   getPhotoDirectory: (accountId: string) => PhotoDirectory;
   reminders: ReminderService;
+  sharing: SharingService;
   systemSettings: SystemSettings;
   timePicker: TimePickerService;
   secureStorage: KeyValueStorage;

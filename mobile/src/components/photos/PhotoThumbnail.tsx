@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { SessionPhoto } from '../../db/photos';
 import type { StagedPhoto } from '../../db/stagedPhotos';
@@ -12,14 +12,16 @@ import { Icon } from '../ui';
 type PhotoThumbnailProps = {
   /** Without a photo it is an empty frame. */
   photo: SessionPhoto | StagedPhoto | undefined;
+  /** Overrides the size of a list row's thumbnail. */
+  style?: StyleProp<ViewStyle>;
 };
 
 /** Decorative: the enclosing control carries the label. */
-export function PhotoThumbnail({ photo }: PhotoThumbnailProps): ReactElement {
+export function PhotoThumbnail({ photo, style }: PhotoThumbnailProps): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.frame, { backgroundColor: colors.surface }]}>
+    <View style={[styles.frame, { backgroundColor: colors.surface }, style]}>
       {photo ? <ThumbnailImage photo={photo} /> : <Icon name="camera-outline" tone="accent" />}
       {photo && 'hasUploadFailed' in photo && photo.hasUploadFailed && (
         <View style={[styles.badge, { backgroundColor: colors.background }]}>

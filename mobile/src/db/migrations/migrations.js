@@ -9,6 +9,7 @@ import m0004 from './0004_create_letters.sql';
 import m0005 from './0005_create_photos.sql';
 import m0006 from './0006_add_sync_state.sql';
 import m0007 from './0007_create_photo_tombstones.sql';
+import m0008 from './0008_index_session_progress.sql';
 
   export default {
     journal,
@@ -20,7 +21,8 @@ m0003,
 m0004,
 m0005,
 m0006,
-m0007
+m0007,
+m0008
     }
   }
   

@@ -35,6 +35,13 @@ export const sessions = sqliteTable(
     index('sessions_room').on(table.roomId, table.completedOn, table.endedAt),
     index('sessions_plan').on(table.planId, table.completedOn),
     index('sessions_ended_at').on(table.endedAt),
+    // Covers the totals and the gallery's scan, so neither reads the rows with their steps.
+    index('sessions_progress').on(
+      table.completedOn,
+      table.endedAt,
+      table.id,
+      table.activeDurationMs,
+    ),
   ],
 );
 

@@ -4,6 +4,7 @@ export const dates = {
   weekdayPattern: 'EEEE',
   dayPattern: 'MMM d',
   dayWithYearPattern: 'MMM d, yyyy',
+  monthPattern: 'MMM yyyy',
   longDayPattern: 'EEEE, MMMM d',
   time12HourPattern: 'h:mm a',
   time24HourPattern: 'HH:mm',

@@ -7,6 +7,7 @@ import { NewLetterRow } from '../../components/letters/NewLetterRow';
 import { PhotoComparison } from '../../components/photos/PhotoComparison';
 import { ReminderOffer } from '../../components/reminders/ReminderOffer';
 import { SessionLoader } from '../../components/session/SessionLoader';
+import { ShareButton } from '../../components/sharing/ShareButton';
 import { Button, Screen } from '../../components/ui';
 import { translate } from '../../locales';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -34,6 +35,7 @@ export function CelebrationScreen({
             footer={
               <>
                 <Button label={translate('celebration.goHome')} onPress={showHome} />
+                <ShareButton session={session} />
                 <ReminderOffer sessionId={session.id} />
               </>
             }

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, Text } from '../../components/ui';
+import { Icon, Text, Touchable } from '../../components/ui';
 import type { Streak } from '../../domain/streak';
 import { translate } from '../../locales';
 import { radii, sizes, spacing, useTheme } from '../../theme';
@@ -17,25 +18,27 @@ function formatStreak({ isActive, current, best }: Streak): string {
 
 export function StreakChip({ streak }: StreakChipProps): ReactElement {
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const text = formatStreak(streak);
 
   return (
-    <View
-      accessible
+    <Touchable
       aria-label={translate('home.streakLabel', { streak: text })}
+      accessibilityHint={translate('progress.openHint')}
+      onPress={() => navigation.navigate('Progress')}
       style={[styles.chip, { backgroundColor: colors.surface }]}
     >
       <Icon name="sparkles" size={sizes.iconSmall} tone="highlight" />
       <Text variant="buttonSmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {text}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   chip: {
-    minHeight: sizes.buttonSmall,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,

@@ -24,7 +24,7 @@ export function RoomDetailScreen({
   const { roomId } = route.params;
   const rooms = useRooms();
   const plans = useRoomPlans(roomId);
-  const { history, loadNextPage } = useRoomHistory(roomId);
+  const { query: history, loadNextPage } = useRoomHistory(roomId);
   const today = useToday();
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();

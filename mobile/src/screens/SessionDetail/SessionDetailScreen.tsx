@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoComparison } from '../../components/photos/PhotoComparison';
 import { SessionLoader } from '../../components/session/SessionLoader';
+import { ShareButton } from '../../components/sharing/ShareButton';
 import { Icon, ListRow, Screen, ScreenHeader, SectionHeader, Text } from '../../components/ui';
 import type { Session } from '../../db/sessions';
 import { countCompletedSteps, getDurationMinutes } from '../../domain/session';
@@ -23,7 +24,14 @@ export function SessionDetailScreen({
   return (
     <SessionLoader sessionId={route.params.sessionId} onLeave={() => navigation.popToTop()}>
       {(session) => (
-        <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
+        <Screen
+          header={
+            <ScreenHeader
+              onBack={navigation.goBack}
+              trailing={<ShareButton session={session} size="small" />}
+            />
+          }
+        >
           <PhotoComparison sessionId={session.id} fallback={<RoomComparison session={session} />} />
           <View style={styles.heading}>
             <Text variant="title">{session.planTitle}</Text>

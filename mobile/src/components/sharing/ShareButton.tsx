@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getApiErrorCode } from '../../api/apiError';
+import { useServices } from '../../context/ServicesContext';
+import type { Session } from '../../db/sessions';
+import { getErrorMessage } from '../../errorMessage';
+import { useLoadShareContent } from '../../hooks/sharing';
+import { translate } from '../../locales';
+import type { CapturableView } from '../../services/sharing';
+import { ThemeProvider } from '../../theme';
+import { Button, useToast } from '../ui';
+import { ShareCard, type ShareCardProps } from './ShareCard';
+
+type ShareButtonProps = { session: Session; size?: 'small' | 'regular' };
+
+export function ShareButton({ session, size }: ShareButtonProps): ReactElement {
+  const { sharing } = useServices();
+  const loadShareContent = useLoadShareContent();
+  const showToast = useToast();
+  const [isSharing, setIsSharing] = useState(false);
+  const [cardProps, setCardProps] = useState<ShareCardProps | null>(null);
+
+  async function shareSession(): Promise<void> {
+    setIsSharing(true);
+    try {
+      const content = await loadShareContent(session);
+      const view = await new Promise<CapturableView>((resolve, reject) =>
+        setCardProps({ content, onReady: resolve, onError: reject }),
+      );
+      await sharing.shareView(view);
+    } catch (error) {
+      showToast(getApiErrorCode(error) ? getErrorMessage(error) : translate('sharing.failed'));
+    } finally {
+      setCardProps(null);
+      setIsSharing(false);
+    }
+  }
+
+  return (
+    <View>
+      <Button
+        variant="secondary"
+        size={size}
+        label={translate('sharing.share')}
+        isLoading={isSharing}
+        onPress={shareSession}
+      />
+      {cardProps && (
+        <ThemeProvider appearance="light">
+          <ShareCard {...cardProps} />
+        </ThemeProvider>
+      )}
+    </View>
+  );
+}

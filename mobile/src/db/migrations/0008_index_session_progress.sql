@@ -1,0 +1,1 @@
+CREATE INDEX `sessions_progress` ON `sessions` (`completed_on`,`ended_at`,`id`,`active_duration_ms`);
