@@ -37,7 +37,7 @@ export const MONTHLY_PLAN_LIMITS = { free: 3, pro: 200 } as const;
  * Reads the cached counter, which no longer applies from `quotaResetsOn`. The cached limit no
  * longer applies when `isPro` differs from the cache, as after an expiry or a provisional purchase.
  */
-export function getQuota(account: Account, today: LocalDate, isPro = account.isPro): Quota {
+export function getQuota(account: Account, today: LocalDate, isPro: boolean): Quota {
   const limit =
     isPro === account.isPro ? account.aiPlanLimit : MONTHLY_PLAN_LIMITS[isPro ? 'pro' : 'free'];
   const usedCount = today < account.quotaResetsOn ? account.aiPlansUsedThisMonth : 0;

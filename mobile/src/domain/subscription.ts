@@ -27,13 +27,20 @@ const storeSubscriptionSchema = v.object({
 });
 export type StoreSubscription = v.InferOutput<typeof storeSubscriptionSchema>;
 
+const REFUSALS = ['receiptInUse', 'receiptEnded', 'receiptInvalid'] as const;
+export type Refusal = (typeof REFUSALS)[number];
+
 /** A subscription that one account bought or restored on this device. */
 export const purchaseSchema = v.object({
   ...storeSubscriptionSchema.entries,
-  confirmation: v.picklist(['pending', 'confirmed', 'refused']),
+  confirmation: v.picklist(['pending', 'confirmed', ...REFUSALS]),
   isRestore: v.boolean(),
 });
 export type Purchase = v.InferOutput<typeof purchaseSchema>;
+
+export function getRefusal(purchase: Purchase | null): Refusal | null {
+  return REFUSALS.find((refusal) => refusal === purchase?.confirmation) ?? null;
+}
 
 export interface Entitlement {
   expiresAt: number;
@@ -56,7 +63,7 @@ export function getEntitlement(
   return {
     expiresAt,
     isProvisional: confirmedUntil <= now,
-    willRenew: purchase === null || purchase.confirmation === 'refused' ? null : purchase.willRenew,
+    willRenew: purchase === null || getRefusal(purchase) !== null ? null : purchase.willRenew,
   };
 }
 

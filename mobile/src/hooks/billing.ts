@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import {
   purchaseProduct,
@@ -9,8 +10,10 @@ import {
 import { manageSubscription } from '../actions/billing/storeStatus';
 import { useAccountScope } from '../context/AccountProvider';
 import { useServices } from '../context/ServicesContext';
-import { sortProducts, type Product } from '../domain/subscription';
+import { useObservable } from '../context/useObservable';
+import { getRefusal, sortProducts, type Product } from '../domain/subscription';
 import type { BillingService } from '../services/billing';
+import { useIsPro } from './subscription';
 import { useIsOnline } from './useIsOnline';
 
 /** Stays pending while offline and in a build without a store adapter. */
@@ -25,11 +28,11 @@ export function useProducts(): UseQueryResult<Product[]> {
 }
 
 type BillingOperation = 'purchase' | 'restore' | 'manage';
-export type BillingOutcome = CheckoutOutcome | 'failed' | 'offline' | 'unavailable';
+type BillingOutcome = CheckoutOutcome | 'failed' | 'offline' | 'unavailable';
 
-export interface Billing {
+interface Billing {
   pendingOperation: BillingOperation | null;
-  /** The outcome of the latest operation. */
+  /** The outcome of the latest operation, or else the server's refusal of the stored receipt. */
   outcome: BillingOutcome | null;
   purchase: (productId: string) => Promise<void>;
   restore: () => Promise<void>;
@@ -39,10 +42,23 @@ export interface Billing {
 /** Runs one store operation at a time. No operation rejects. */
 export function useBilling(): Billing {
   const scope = useAccountScope();
+  const isOnline = useIsOnline();
+  const isPro = useIsPro();
+  const storedPurchase = useObservable(scope.purchase);
   const [pendingOperation, setPendingOperation] = useState<BillingOperation | null>(null);
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
   // Two presses can arrive before `pendingOperation` has rendered.
   const isPendingRef = useRef(false);
+
+  useFocusEffect(useCallback(() => () => setOutcome(null), []));
+
+  function getCurrentOutcome(): BillingOutcome | null {
+    if (pendingOperation !== null || (outcome === 'offline' && isOnline)) return null;
+    // The background job can settle a pending confirmation at any time.
+    if (outcome === 'pending') return storedPurchase?.confirmation ?? null;
+    if (isPro) return outcome;
+    return outcome === null || outcome === 'confirmed' ? getRefusal(storedPurchase) : outcome;
+  }
 
   async function runOperation(
     operation: BillingOperation,
@@ -56,16 +72,14 @@ export function useBilling(): Billing {
     }
     isPendingRef.current = true;
     setPendingOperation(operation);
-    setOutcome(null);
     setOutcome((await execute(billing).catch(() => 'failed' as const)) ?? null);
     setPendingOperation(null);
     isPendingRef.current = false;
   }
 
-  const isOnline = useIsOnline();
   return {
     pendingOperation,
-    outcome: outcome === 'offline' && isOnline ? null : outcome,
+    outcome: getCurrentOutcome(),
     purchase: (productId) =>
       runOperation('purchase', (billing) => purchaseProduct(scope, billing, productId)),
     restore: () => runOperation('restore', (billing) => restorePurchase(scope, billing)),

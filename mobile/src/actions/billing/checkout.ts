@@ -1,18 +1,13 @@
 import type { AccountScope } from '../../accountScope';
 import { ApiError } from '../../api/apiError';
 import { deletePurchaser, isPurchaser, savePurchaser } from '../../db/purchase';
-import type { StoreSubscription } from '../../domain/subscription';
+import type { Purchase, StoreSubscription } from '../../domain/subscription';
 import type { BillingService } from '../../services/billing';
 import { getBillingMutex } from './billingMutex';
-import { confirmPurchase, savePendingPurchase, type ConfirmationOutcome } from './confirmation';
+import { confirmPurchase, savePendingPurchase } from './confirmation';
 
 export type CheckoutOutcome =
-  | ConfirmationOutcome
-  | 'pending'
-  | 'cancelled'
-  | 'deferred'
-  | 'alreadySubscribed'
-  | 'nothingToRestore';
+  Purchase['confirmation'] | 'cancelled' | 'deferred' | 'alreadySubscribed' | 'nothingToRestore';
 
 export function purchaseProduct(
   scope: AccountScope,
@@ -21,9 +16,10 @@ export function purchaseProduct(
 ): Promise<CheckoutOutcome> {
   const { settingsStorage } = scope.services;
   return getBillingMutex(scope).runExclusive(async () => {
+    const wasPurchaser = await isPurchaser(settingsStorage, scope.accountId);
     const activeSubscription = await billing.getStatus();
     if (activeSubscription !== null) {
-      return (await isPurchaser(settingsStorage, scope.accountId))
+      return wasPurchaser
         ? submitSubscription(scope, activeSubscription, false)
         : 'alreadySubscribed';
     }
@@ -32,7 +28,10 @@ export function purchaseProduct(
     await savePurchaser(settingsStorage, scope.accountId);
     const result = await billing.purchase(productId);
     if (result.status === 'purchased') return submitSubscription(scope, result.subscription, false);
-    if (result.status === 'cancelled') await deletePurchaser(settingsStorage, scope.accountId);
+    // An earlier deferred purchase of this account can still complete.
+    if (result.status === 'cancelled' && !wasPurchaser) {
+      await deletePurchaser(settingsStorage, scope.accountId);
+    }
     return result.status;
   });
 }

@@ -4,9 +4,7 @@ import type { AccountScope } from '../../accountScope';
 import { ApiError } from '../../api/apiError';
 import { confirmSubscription } from '../../api/subscription';
 import { isPurchaser } from '../../db/purchase';
-import type { Purchase, StoreSubscription } from '../../domain/subscription';
-
-export type ConfirmationOutcome = 'confirmed' | 'receiptInUse' | 'receiptEnded' | 'receiptInvalid';
+import type { Purchase, Refusal, StoreSubscription } from '../../domain/subscription';
 
 /** Grants provisional Pro until the server confirms or refuses the receipt. */
 export async function savePendingPurchase(
@@ -23,7 +21,7 @@ export async function savePendingPurchase(
 export async function confirmPurchase(
   scope: AccountScope,
   purchase: Purchase,
-): Promise<ConfirmationOutcome> {
+): Promise<'confirmed' | Refusal> {
   const { store, receipt } = purchase;
   // A delayed restore must not undo a later one by another account.
   const isRestore =
@@ -35,8 +33,9 @@ export async function confirmPurchase(
     return 'confirmed';
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
-    await scope.purchase.update(() => ({ ...purchase, confirmation: 'refused' }));
-    return getRefusalOutcome(error);
+    const refusal = toRefusal(error);
+    await scope.purchase.update(() => ({ ...purchase, confirmation: refusal }));
+    return refusal;
   }
 }
 
@@ -45,7 +44,7 @@ function isFinalRefusal(error: unknown): error is ApiError {
   return status === HttpStatusCode.BadRequest || status === HttpStatusCode.UnprocessableEntity;
 }
 
-function getRefusalOutcome({ code }: ApiError): ConfirmationOutcome {
+function toRefusal({ code }: ApiError): Refusal {
   if (code === 'receipt_in_use') return 'receiptInUse';
   return code === 'receipt_expired' || code === 'receipt_revoked'
     ? 'receiptEnded'

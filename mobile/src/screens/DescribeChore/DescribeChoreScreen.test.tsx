@@ -80,7 +80,8 @@ it('refreshes the counter after a 402', async () => {
   server.account = { ...server.account, aiPlansUsedThisMonth: 3 };
 
   await pressButton('Make my plan');
-  await pressButton('Use a free starter plan');
+  await screen.findByText('Tidytuft Pro');
+  await pressButton('Close');
 
   expect(await screen.findByText('3 of 3 free plans used this month')).toBeOnTheScreen();
 });

@@ -56,38 +56,6 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         <ScreenHeader onClose={navigation.goBack} trailing={blocker === null && restoreButton} />
       }
       contentStyle={styles.content}
-      footer={
-        <>
-          {blocker === null && outcome !== null && (
-            <Notice message={translate(`subscription.outcomes.${outcome}`)} />
-          )}
-          {blocker === null && product && (
-            <Button
-              label={
-                isPurchasing
-                  ? translate('subscription.purchasing')
-                  : translate('subscription.subscribe', { price: formatPrice(product) })
-              }
-              isLoading={isPurchasing}
-              isDisabled={pendingOperation === 'restore'}
-              onPress={() => purchase(product.id)}
-            />
-          )}
-          <Button
-            variant="secondary"
-            label={translate(`subscription.freeActions.${reason}`)}
-            onPress={continueFree}
-          />
-          <View>
-            {blocker === null && (
-              <Text variant="caption" align="center">
-                {translate('subscription.renewalTerms')}
-              </Text>
-            )}
-            <LegalLinks />
-          </View>
-        </>
-      }
     >
       <ProBenefits />
       {blocker === null ? (
@@ -103,10 +71,42 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
           message={translate(`subscription.outcomes.${blocker}`)}
         />
       )}
+      {/* Not a pinned footer, which large text would stretch over the prices. */}
+      <View style={styles.actions}>
+        {blocker === null && outcome !== null && (
+          <Notice message={translate(`subscription.outcomes.${outcome}`)} />
+        )}
+        {blocker === null && product && (
+          <Button
+            label={
+              isPurchasing
+                ? translate('subscription.purchasing')
+                : translate('subscription.subscribe', { price: formatPrice(product) })
+            }
+            isLoading={isPurchasing}
+            isDisabled={pendingOperation === 'restore'}
+            onPress={() => purchase(product.id)}
+          />
+        )}
+        <Button
+          variant="secondary"
+          label={translate(`subscription.freeActions.${reason}`)}
+          onPress={continueFree}
+        />
+        <View>
+          {blocker === null && (
+            <Text variant="caption" align="center">
+              {translate('subscription.renewalTerms')}
+            </Text>
+          )}
+          <LegalLinks />
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  actions: { marginTop: 'auto', gap: spacing.xs },
 });

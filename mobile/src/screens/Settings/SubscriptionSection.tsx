@@ -21,8 +21,6 @@ export function SubscriptionSection(): ReactElement {
   const hasStore = useServices().billing !== null;
   const entitlement = useEntitlement();
   const { pendingOperation, outcome, restore, manage } = useBilling();
-  // The status row reports these two outcomes, and stays current afterwards.
-  const hasNotice = outcome !== null && outcome !== 'confirmed' && outcome !== 'pending';
 
   return (
     <>
@@ -64,7 +62,7 @@ export function SubscriptionSection(): ReactElement {
           onPress={restore}
         />
       )}
-      {hasNotice && <Notice message={translate(`subscription.outcomes.${outcome}`)} />}
+      {outcome !== null && <Notice message={translate(`subscription.outcomes.${outcome}`)} />}
     </>
   );
 }
