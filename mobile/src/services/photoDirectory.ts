@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/require-await -- async turns synchronous native errors into rejections */
 import { Directory, File, Paths } from 'expo-file-system';
 
 /** The photo files of one account, addressed by file name. */

@@ -29,7 +29,6 @@ export function BeforePhotoRow({ roomId }: BeforePhotoRowProps): ReactElement {
     <PhotoMenu target={{ roomId }} hasPhoto={Boolean(photo)}>
       {(openMenu, isSaving) => (
         <View style={styles.container}>
-          {' '}
           <ListRow
             icon={photo ? undefined : 'camera-outline'}
             leading={photo && <PhotoThumbnail photo={photo} />}
