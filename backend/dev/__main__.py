@@ -35,7 +35,7 @@ def main() -> None:
     print(f"Tidytuft API: http://localhost:{port}")
     print(f"Sign in with any address at {LOGIN_DOMAIN} and the code {LOGIN_CODE}. Seeded accounts:")
     for login in SEEDED_LOGINS:
-        print(f"  {login.email:<22}{login.label}", flush=True)
+        print(f"  {login.email:<24}{login.label}", flush=True)
 
     # All interfaces, so that a phone on the same network can connect.
     uvicorn.run(

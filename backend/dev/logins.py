@@ -14,6 +14,7 @@ class SeededLogin:
     label: str
     ai_plan_count: int = 0
     is_pro: bool = False
+    has_history: bool = False
 
 
 SEEDED_LOGINS = (
@@ -22,6 +23,7 @@ SEEDED_LOGINS = (
         f"limit@{LOGIN_DOMAIN}", "Free, at the plan limit", ai_plan_count=FREE_MONTHLY_PLAN_LIMIT
     ),
     SeededLogin(f"pro@{LOGIN_DOMAIN}", "Pro", is_pro=True),
+    SeededLogin(f"history@{LOGIN_DOMAIN}", "Two months of history", has_history=True),
 )
 
 

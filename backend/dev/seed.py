@@ -3,6 +3,7 @@ from datetime import timedelta
 from django.utils import timezone
 
 from accounts.models import User
+from dev.history.seed import seed_history
 from dev.logins import SEEDED_LOGINS
 
 
@@ -15,3 +16,5 @@ def seed_accounts() -> None:
         user.ai_plan_count = login.ai_plan_count
         user.pro_expires_at = timezone.now() + timedelta(days=365) if login.is_pro else None
         user.save()
+        if login.has_history:
+            seed_history(user=user, today=timezone.localdate())

@@ -19,7 +19,7 @@ def sign_in(client, email, code="000000"):
     return client.post("/auth/email/verify", {"email": email, "code": code})
 
 
-def test_listed_logins_reach_a_new_a_limited_and_a_pro_account(dev_client):
+def test_listed_logins_reach_accounts_with_their_quota_and_entitlement(dev_client):
     seed_accounts()
     listing = dev_client.get("/dev/logins").json()
 
@@ -32,6 +32,7 @@ def test_listed_logins_reach_a_new_a_limited_and_a_pro_account(dev_client):
         (0, False),
         (3, False),
         (0, True),
+        (0, False),
     ]
 
 
