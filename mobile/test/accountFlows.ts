@@ -20,6 +20,6 @@ export async function signInWithEmail() {
 export async function signOutFromSettings() {
   await openTab('Settings');
   await pressButton('Sign out');
-  await pressButton('Yes, sign out');
+  await pressButton(/^(Yes, sign out|Sign out anyway)$/);
   await screen.findByRole('button', { name: 'Continue with email' });
 }
