@@ -61,6 +61,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: not_authenticated, account_deleted
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '503':
           content:
             application/json:
@@ -115,6 +127,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: validation_error, bad_request, invalid_apple_credential
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '429':
           content:
             application/json:
@@ -149,6 +173,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: validation_error, bad_request
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '429':
           content:
             application/json:
@@ -186,6 +222,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: validation_error, bad_request, invalid_code
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '429':
           content:
             application/json:
@@ -230,6 +278,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: not_authenticated, account_deleted
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '503':
           content:
             application/json:
@@ -257,6 +317,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: validation_error, bad_request
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '503':
           content:
             application/json:
@@ -401,6 +473,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: generation_in_progress
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '422':
           content:
             application/json:
@@ -448,6 +532,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: not_authenticated, account_deleted
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '429':
           content:
             application/json:
@@ -514,6 +610,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: generation_in_progress
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '422':
           content:
             application/json:
@@ -705,7 +813,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
-          description: photo_too_large, too_many_pixels
+          description: payload_too_large, photo_too_large, too_many_pixels
         '415':
           content:
             application/json:
@@ -783,6 +891,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: validation_error, bad_request
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '422':
           content:
             application/json:
@@ -835,6 +955,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: purchase_pending
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '422':
           content:
             application/json:
@@ -935,6 +1067,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '503':
           content:
             application/json:
@@ -994,6 +1132,18 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: pro_required
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: payload_too_large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: unsupported_media_type
         '429':
           content:
             application/json:

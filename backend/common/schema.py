@@ -6,7 +6,12 @@ from rest_framework import serializers
 from common.errors import STATUS_BY_ERROR_CODE, ErrorCode
 
 AUTHENTICATION_ERRORS = (ErrorCode.NOT_AUTHENTICATED, ErrorCode.ACCOUNT_DELETED)
-BODY_ERRORS = (ErrorCode.VALIDATION_ERROR, ErrorCode.BAD_REQUEST)
+BODY_ERRORS = (
+    ErrorCode.VALIDATION_ERROR,
+    ErrorCode.BAD_REQUEST,
+    ErrorCode.PAYLOAD_TOO_LARGE,
+    ErrorCode.UNSUPPORTED_MEDIA_TYPE,
+)
 
 
 class ApiErrorSerializer(serializers.Serializer[Any]):
