@@ -62,3 +62,7 @@ export async function openTab(name: string | RegExp) {
 export async function fillField(label: string | RegExp, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
+
+export async function selectOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}

@@ -30,7 +30,7 @@ export interface PlanCandidate extends Omit<SavedPlan, 'id' | 'roomId'> {
   source: PlanSource;
   room: CandidateRoom;
   keywords: string[];
-  /** True for a starter plan that is not written for this room's type. */
+  /** True for a starter plan, or its copy, that is not written for this room's type. */
   isGeneric: boolean;
 }
 
@@ -42,7 +42,7 @@ function createSavedCandidate(room: CandidateRoom, plan: SavedPlan): PlanCandida
     source: { type: 'plan', planId: plan.id },
     room,
     keywords: starterPlan?.keywords ?? [],
-    isGeneric: false,
+    isGeneric: starterPlan !== null && starterPlan.roomType !== room.icon,
   };
 }
 

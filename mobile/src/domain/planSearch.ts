@@ -31,15 +31,26 @@ function scoreMatch({ title, keywords }: PlanCandidate, words: string[]): number
   return matchedWords.length + matchedWords.filter((word) => terms.includes(word)).length;
 }
 
+/** Removes starter plans that have the title of a saved plan, as their rows would look alike. */
+function removeShadowedStarters(candidates: PlanCandidate[]): PlanCandidate[] {
+  const savedTitles = new Set(
+    candidates.filter(({ starterId }) => starterId === null).map(({ title }) => foldText(title)),
+  );
+  return candidates.filter(
+    ({ source, title }) => source.type === 'plan' || !savedTitles.has(foldText(title)),
+  );
+}
+
 /**
  * Returns the best matches for `query` in any room, with those of `roomId` first among equals.
  * Without search words it returns that room's plans, and without a match its starter plans.
  */
 export function searchPlans(
-  candidates: PlanCandidate[],
+  allCandidates: PlanCandidate[],
   roomId: string,
   query: string,
 ): PlanCandidate[] {
+  const candidates = removeShadowedStarters(allCandidates);
   const roomCandidates = candidates.filter(({ room }) => room.id === roomId);
   const starters = roomCandidates
     .filter(({ source }) => source.type === 'starter')

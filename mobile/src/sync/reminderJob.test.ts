@@ -1,6 +1,10 @@
 import { lightFormat } from 'date-fns';
 
-import { completeSessionFixture, createPlanFixture } from '../../test/factories';
+import {
+  completeSessionFixture,
+  createPlanFixture,
+  createStepFixtures,
+} from '../../test/factories';
 import { createSignedInDevice, TestDevice } from '../../test/TestDevice';
 import { setTimeZone } from '../../test/timeZone';
 import { updateAccountSettings } from '../actions/settings';
@@ -66,6 +70,16 @@ it('uses different words on each of the first ten days', async () => {
   const bodies = device.notifications.scheduled.slice(0, 10).map(({ body }) => body);
 
   expect(new Set(bodies).size).toBe(10);
+});
+
+it('names the suggested plan and not its room', async () => {
+  const { device, scope } = await createScheduledDevice();
+  await createPlanFixture(scope, { title: 'One mug', steps: createStepFixtures(1) });
+
+  await reminderJob.run(scope);
+
+  expect(device.notifications.scheduled[0]?.body).toMatch(/\nMy pick: One mug$/);
+  expect(JSON.stringify(device.notifications.scheduled)).not.toContain('Kitchen');
 });
 
 it('drops today’s reminder after a completion', async () => {

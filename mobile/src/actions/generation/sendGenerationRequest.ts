@@ -75,6 +75,7 @@ async function storePlan(
     steps: content.steps,
     sourcePrompt: request.text,
     origin: 'generated',
+    starterId: null,
   } as const;
   const plan = request.planId === null ? null : await findPlan(executor, request.planId);
   if (plan !== null && plan.updatedAt === request.planUpdatedAt) {
@@ -89,7 +90,6 @@ async function storePlan(
     title,
     isDraft: true,
     createdAt: now,
-    starterId: null,
     recurrenceDays: null,
   };
   await saveRecord(executor, 'plan', { ...draft, ...generated }, now);
