@@ -999,6 +999,13 @@ paths:
           minimum: 0
           format: int64
           default: 0
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 500
       tags:
       - sync
       security:

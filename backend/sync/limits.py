@@ -1,5 +1,5 @@
 MAX_PUSH_CHANGE_COUNT = 200
-PULL_PAGE_SIZE = 500
+MAX_PAGE_SIZE = 500
 # Tombstones count too. Five years of three sessions a day are about 20,000 records.
 MAX_RECORD_COUNT = 250_000
 

@@ -1,18 +1,17 @@
 from typing import Any
 
 from accounts.models import User
-from sync import limits
 from sync.models import RecordKind, SyncedRecord
 from sync.records import RecordData, get_sync_state
 
 
-def pull_changes(*, user: User, cursor: int) -> dict[str, Any]:
+def pull_changes(*, user: User, cursor: int, page_size: int) -> dict[str, Any]:
     """Return the next page after `cursor`, in the shape of PullPageSerializer."""
     state = get_sync_state(user)
     rows = SyncedRecord.objects.filter(user=user).values_list(
         "kind", "record_id", "room_id", "data", "revision", named=True
     )
-    page = list(rows.filter(revision__gt=cursor).order_by("revision")[: limits.PULL_PAGE_SIZE])
+    page = list(rows.filter(revision__gt=cursor).order_by("revision")[:page_size])
     next_cursor = page[-1].revision if page else cursor
     # A renamed room has a later revision than its children, which cannot be stored without it.
     later_rooms = rows.filter(
@@ -32,7 +31,7 @@ def pull_changes(*, user: User, cursor: int) -> dict[str, Any]:
         "syncEpoch": state.epoch,
         "cursor": next_cursor,
         "latestRevision": max(state.revision, next_cursor),
-        "hasMore": len(page) == limits.PULL_PAGE_SIZE,
+        "hasMore": len(page) == page_size,
         "records": records,
         "deletedIds": deleted_ids,
     }

@@ -45,6 +45,12 @@ class PushResultSerializer(serializers.Serializer[Any]):
 
 class PullQuerySerializer(serializers.Serializer[Any]):
     cursor = serializers.IntegerField(min_value=0, max_value=MAX_REVISION, default=0)
+    pageSize = serializers.IntegerField(
+        source="page_size",
+        min_value=1,
+        max_value=limits.MAX_PAGE_SIZE,
+        default=limits.MAX_PAGE_SIZE,
+    )
 
 
 class DeletedIdsSerializer(serializers.Serializer[Any]):

@@ -58,8 +58,8 @@ def push_records(client, deleted_plan_ids=(), **records):
     return client.post("/sync", {"records": records, "deletedPlanIds": list(deleted_plan_ids)})
 
 
-def pull_page(client, cursor=0):
-    return client.get("/sync", {"cursor": cursor}).json()
+def pull_page(client, cursor=0, page_size=500):
+    return client.get("/sync", {"cursor": cursor, "pageSize": page_size}).json()
 
 
 def pull_records(client, kind):

@@ -16,9 +16,9 @@ from config.asgi import application
 from subscriptions.entitlement import set_pro_expires_at
 from sync import consumer
 from tests.factories import UserFactory
-from tests.helpers import create_authenticated_client, create_token_client, find_free_port
+from tests.helpers import create_authenticated_client, create_token_client
 from tests.photos.helpers import ROOM_ID
-from tests.processes import build_database_url, build_production_environment
+from tests.processes import build_database_url, build_production_environment, find_free_port
 from tests.sync.helpers import build_room, pull_records, push_records
 
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://localhost:6379/0")

@@ -39,10 +39,9 @@ function listenUntilClosed(scope: AccountScope, accessToken: string): Promise<Co
         else finish(hasReceivedMessage ? 'dropped' : 'failed');
       },
     });
-    const subscriptions = [
-      lifecycle.isForeground.subscribe(stop),
-      network.isOnline.subscribe(stop),
-    ];
+    const subscriptions = [lifecycle.isForeground, network.isOnline].map((condition) =>
+      condition.subscribe(() => condition.get() || stop()),
+    );
     scope.signal.addEventListener('abort', stop);
 
     function stop(): void {

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { signInWithEmail } from '../../../test/accountFlows';
 import { createRoomFixture } from '../../../test/factories';
-import { createErrorReply, VALID_CODE } from '../../../test/fakes/FakeServer';
+import { createErrorReply } from '../../../test/fakes/FakeServer';
 import { SYNC_EPOCH } from '../../../test/fakes/pullPage';
 import { createRoomRecord, setPullPage } from '../../../test/pulledRecords';
-import { fillField, openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { openTab, pressButton, renderApp } from '../../../test/renderApp';
 import { createSignedInDevice, TestDevice } from '../../../test/TestDevice';
 
 const RESTORE_PROGRESS = { name: /Bringing your home back/ };
@@ -13,13 +14,8 @@ const FIRST_ROOM_PROMPT = /add your first room/i;
 /** Signs in through the screens, while every pull fails. */
 async function signInWithoutPull(device: TestDevice) {
   device.server.setHandler('GET /sync', () => createErrorReply(503, 'service_unavailable'));
-  const app = await renderApp(device);
-  await pressButton(/email/i);
-  await fillField(/email/i, 'sam@example.com');
-  await pressButton(/code/i);
-  await fillField(/code/i, VALID_CODE);
-  await screen.findByRole('tab', { name: /Home/ });
-  return app;
+  await renderApp(device);
+  await signInWithEmail();
 }
 
 async function deliverRoom(device: TestDevice) {

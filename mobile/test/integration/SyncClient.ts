@@ -1,0 +1,80 @@
+import { AxiosError, type AxiosAdapter } from 'axios';
+
+import type { AccountScope } from '../../src/accountScope';
+import { openAccount } from '../../src/actions/accountScope';
+import { getApiErrorCode } from '../../src/api/apiError';
+import { createApiClient } from '../../src/api/client';
+import type { SignInResult } from '../../src/api/generated';
+import { RECORD_KINDS, SYNCED_TABLES, type RecordKind } from '../../src/db/syncedTables';
+import { syncRecords } from '../../src/sync/recordJob';
+import { TestDevice } from '../TestDevice';
+import type { ApiServer } from './ApiServer';
+
+export const FAULTS = ['lostRequest', 'lostResponse', 'repeated', 'repeatedLater'] as const;
+
+/** Small, so that faults fall between pages and children precede their rooms. */
+const PAGE_SIZE = 4;
+
+/** What happens to one request. */
+export interface RequestPlan {
+  fault: (typeof FAULTS)[number] | null;
+  /** Runs after the server has answered, and before the device sees the answer. */
+  onResponse?: () => Promise<void>;
+}
+
+/** A device with real SQLite and the app's sync engine, on an unreliable link to `server`. */
+export class SyncClient {
+  readonly device = new TestDevice();
+  scope!: AccountScope;
+  private requestPlans: RequestPlan[] = [];
+  private delayedRequests: Parameters<AxiosAdapter>[0][] = [];
+
+  private constructor(private readonly server: ApiServer) {}
+
+  static async signIn(server: ApiServer, email: string) {
+    const client = new SyncClient(server);
+    const services = { ...client.device.services, httpAdapter: client.adapter };
+    const body = { email, code: '000000' };
+    const { data } = await createApiClient(services).post<SignInResult>('/auth/email/verify', body);
+    client.scope = (await openAccount(services, data.account, () => {})).scope;
+    await client.scope.credentials.update(() => data);
+    return client;
+  }
+
+  /** A lost message ends the sync, as it would until the scheduler's retry. */
+  async sync(requestPlans: RequestPlan[] = []) {
+    for (const request of this.delayedRequests.splice(0)) await this.server.adapter(request);
+    this.requestPlans = [...requestPlans];
+    try {
+      await syncRecords(this.scope);
+    } catch (error) {
+      if (getApiErrorCode(error) !== 'network_error') throw error;
+    }
+  }
+
+  listRows(kind: RecordKind) {
+    const table = SYNCED_TABLES[kind];
+    return this.scope.database.read((executor) => executor.select().from(table).orderBy(table.id));
+  }
+
+  async listIds(kind: RecordKind) {
+    return (await this.listRows(kind)).map(({ id }) => id);
+  }
+
+  listAllRows() {
+    return Promise.all(RECORD_KINDS.map((kind) => this.listRows(kind)));
+  }
+
+  private readonly adapter: AxiosAdapter = async (config) => {
+    const { fault, onResponse } = this.requestPlans.shift() ?? { fault: null };
+    if (config.method === 'get') config.params.pageSize = PAGE_SIZE;
+    const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    if (fault === 'lostRequest') throw networkError;
+    if (fault === 'repeated') await this.server.adapter(config);
+    if (fault === 'repeatedLater') this.delayedRequests.push(config);
+    const response = await this.server.adapter(config);
+    await onResponse?.();
+    if (fault === 'lostResponse') throw networkError;
+    return response;
+  };
+}
