@@ -13,7 +13,7 @@ import { SCENE_MEDIA } from './scenes';
 type SceneBackdropProps = { scene: AmbientScene; isPlaying: boolean };
 
 /** Tints the scene toward the screen's background, so that the house stands out. */
-const TINT_OPACITY = { light: 0.14, dark: 0.42 };
+const TINT_OPACITY = { light: 0.1, dark: 0.3 };
 
 export const SceneBackdrop = memo(function SceneBackdrop({
   scene,
@@ -33,7 +33,7 @@ export const SceneBackdrop = memo(function SceneBackdrop({
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <Image source={still} contentFit="cover" style={StyleSheet.absoluteFill} />
       {hasVideo && <VideoLoop key={scene} source={video} />}
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background, opacity }]} />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.gradientTint, opacity }]} />
     </View>
   );
 });

@@ -56,7 +56,12 @@ export function SceneStage({ mode, isActive, playback, children }: SceneStagePro
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: spacing.xxs },
+  stage: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxs,
+  },
   corner: { position: 'absolute', top: spacing.xs },
   start: { start: spacing.xs },
   end: { end: spacing.xs },

@@ -1,7 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CompanionMessage } from '../../components/companion';
 import { BeforePhotoOffer } from '../../components/photos/BeforePhotoOffer';
 import { InterruptionSheet } from '../../components/session/InterruptionSheet';
 import { KeepAwake } from '../../components/session/KeepAwake';
@@ -14,11 +13,11 @@ import { SceneStage } from '../../components/sound/SceneStage';
 import { IconButton, Screen, ScreenHeader, SegmentedControl } from '../../components/ui';
 import type { Session } from '../../db/sessions';
 import { getCurrentTask } from '../../domain/currentTask';
-import { selectEncouragement } from '../../domain/encouragement';
 import { countMilestones, getSessionHouseState } from '../../domain/houseState';
 import { countCompletedSteps } from '../../domain/session';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
+import { SessionCompanion } from './SessionCompanion';
 import { useSessionActions } from './useSessionActions';
 import { useSessionSound } from './useSessionSound';
 
@@ -103,19 +102,6 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
       />
     </Screen>
   );
-}
-
-type SessionCompanionProps = { session: Session; isExpanding: boolean };
-
-function SessionCompanion({ session, isExpanding }: SessionCompanionProps): ReactElement {
-  if (session.state === 'paused') {
-    return <CompanionMessage pose="idle" message={translate('session.pausedMessage')} />;
-  }
-  if (isExpanding) {
-    return <CompanionMessage pose="thinking" message={translate('session.loadingSubsteps')} />;
-  }
-  const message = translate(`encouragement.${selectEncouragement(session)}`);
-  return <CompanionMessage pose="sweeping" message={message} />;
 }
 
 const styles = StyleSheet.create({
