@@ -14,6 +14,9 @@ interface DirectoryState {
   fileIds: string[] | null;
 }
 
+/** A write waits for its cleanup, which must not queue behind a whole gallery of other writes. */
+const CLEANUP_PRIORITY = 1;
+
 const directoryStates = new WeakMap<AccountScope, DirectoryState>();
 
 function getDirectoryState(scope: AccountScope): DirectoryState {
@@ -57,7 +60,7 @@ export function deleteUnreferencedFiles(scope: AccountScope): Promise<void> {
       }
     }
     state.fileIds = [...referencedIds];
-  });
+  }, CLEANUP_PRIORITY);
 }
 
 /** Downloads and keeps the file if this device lacks it. Null if the server has no copy either. */
