@@ -126,7 +126,10 @@ describe('interruptions', () => {
     await pressButton('Pause');
     await pressButton('That’s enough for today');
 
-    await findAfterSessionEnd('Week 1 of your streak');
+    await findAfterSessionEnd('All done. Want a photo?');
+    await pressButton('Skip the photo');
+
+    await screen.findByText('Week 1 of your streak');
     expect(screen.getByText('Counter reset, 2 steps in 1 minute')).toBeOnTheScreen();
   });
 
