@@ -7,11 +7,10 @@ import { NewLetterRow } from '../../components/letters/NewLetterRow';
 import { PhotoComparison } from '../../components/photos/PhotoComparison';
 import { ReminderOffer } from '../../components/reminders/ReminderOffer';
 import { SessionLoader } from '../../components/session/SessionLoader';
-import { ShareButton } from '../../components/sharing/ShareButton';
-import { Button, Screen } from '../../components/ui';
-import { translate } from '../../locales';
+import { Screen } from '../../components/ui';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { CelebrationActions } from './CelebrationActions';
 import { CelebrationHeader } from './CelebrationHeader';
 import { RoomComparison } from './RoomComparison';
 import { StreakRow } from './StreakRow';
@@ -34,8 +33,7 @@ export function CelebrationScreen({
             hasGradient
             footer={
               <>
-                <Button label={translate('celebration.goHome')} onPress={showHome} />
-                <ShareButton session={session} />
+                <CelebrationActions session={session} onShowHome={showHome} />
                 <ReminderOffer sessionId={session.id} />
               </>
             }
