@@ -2,7 +2,7 @@ export const recurrence = {
   title: 'Repeat this plan?',
   message: 'Tuft will suggest it again, counting from when you last did it. Nothing piles up.',
   add: 'Repeat',
-  none: 'No repeat',
+  none: 'Never',
   options: { 1: 'Daily', 3: 'Every few days', 7: 'Weekly', 30: 'Monthly' },
   labels: {
     1: 'Repeats daily',

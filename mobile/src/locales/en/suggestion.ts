@@ -6,7 +6,7 @@ export const suggestion = {
     availableTime: 'This one fits, start to finish.',
     longAbsence: 'Good to see you. Two minutes is plenty.',
     lowMood: 'Low days get tiny jobs. How about this one?',
-    highMood: 'Let’s put that good day to use.',
+    highMood: 'Feeling good? Try this one.',
     firstClean: 'Something small, for a first win.',
     recurrence: 'You like to repeat this one, and today suits it.',
     idleRoom: 'This room would love a visit.',

@@ -110,6 +110,9 @@ export function DescribeChoreScreen({
             />
           </View>
           {isError && <ErrorState onRetry={refetch} />}
+          {roomId !== null && hasManualEntryInNotice && (
+            <QuickStartList roomId={roomId} query={text} isRoomShown />
+          )}
           {rooms && (
             <RoomPicker
               rooms={rooms}
@@ -119,7 +122,9 @@ export function DescribeChoreScreen({
             />
           )}
           {roomId !== null && <BeforePhotoRow roomId={roomId} />}
-          {roomId !== null && <QuickStartList roomId={roomId} query={text} />}
+          {roomId !== null && !hasManualEntryInNotice && (
+            <QuickStartList roomId={roomId} query={text} />
+          )}
           {!hasManualEntryInNotice && (
             <ListRow
               tone="accent"

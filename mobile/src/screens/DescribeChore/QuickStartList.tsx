@@ -7,9 +7,18 @@ import { searchPlans } from '../../domain/planSearch';
 import { usePlanCandidates } from '../../hooks/suggestions';
 import { translate } from '../../locales';
 
-type QuickStartListProps = { roomId: string; query: string };
+type QuickStartListProps = {
+  roomId: string;
+  query: string;
+  /** True above the room picker, where the selected room may be out of view. */
+  isRoomShown?: boolean;
+};
 
-export function QuickStartList({ roomId, query }: QuickStartListProps): ReactElement {
+export function QuickStartList({
+  roomId,
+  query,
+  isRoomShown = false,
+}: QuickStartListProps): ReactElement {
   const candidates = usePlanCandidates().data ?? [];
 
   return (
@@ -19,7 +28,7 @@ export function QuickStartList({ roomId, query }: QuickStartListProps): ReactEle
         <CandidateRow
           key={candidate.key}
           candidate={candidate}
-          isRoomShown={candidate.room.id !== roomId}
+          isRoomShown={isRoomShown || candidate.room.id !== roomId}
           detail={
             candidate.source.type === 'starter' ? translate('starterPlans.inlineLabel') : null
           }

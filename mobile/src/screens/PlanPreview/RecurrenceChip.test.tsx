@@ -35,7 +35,7 @@ it('removes the interval', async () => {
   const loadPlan = await setWeeklyRecurrence();
   await pressButton('Repeats weekly');
 
-  await selectOption('No repeat');
+  await selectOption('Never');
 
   await screen.findByText('Repeat');
   expect(await loadPlan()).toMatchObject({ recurrenceDays: null });

@@ -50,7 +50,7 @@ it('starts a starter plan that matches the typed chore while offline', async () 
   await app.setOnline(false);
   await pressButton('What needs cleaning?');
   await fillField('Chore', 'The HOB is so greasy');
-  await screen.findByText('5 steps, 12 min, starter plan');
+  await screen.findByText('Kitchen, 12 min, starter plan');
 
   await pressButton('Start Stovetop rescue');
 
