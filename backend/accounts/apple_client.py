@@ -7,6 +7,7 @@ from typing import Any, Protocol
 import httpx2
 import jwt
 from django.conf import settings
+from django.core.exceptions import ImproperlyConfigured
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare
 from django.utils.module_loading import import_string
@@ -46,6 +47,10 @@ class HttpAppleSignInClient:
     def __init__(self) -> None:
         if not settings.APPLE_CLIENT_ID:
             raise ApiError(ErrorCode.APPLE_NOT_CONFIGURED)
+        try:
+            _sign_client_secret()
+        except (jwt.PyJWTError, ValueError) as error:
+            raise ImproperlyConfigured("APPLE_PRIVATE_KEY must be an ES256 key in PEM") from error
 
     def authenticate(
         self, *, identity_token: str, authorization_code: str, nonce: str

@@ -1,7 +1,9 @@
 import unicodedata
+from contextlib import suppress
 from typing import Any
 from zoneinfo import available_timezones
 
+from django.core.mail.message import sanitize_address
 from django.core.validators import EmailValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -12,13 +14,26 @@ from accounts.models import AudioMode
 from common.fields import TrimmedTextField
 from sync.models import SyncedRecord
 
-TIMEZONE_NAMES = available_timezones()
+# "localtime" is the zone of the server, which Debian lists among the IANA names.
+TIMEZONE_NAMES = available_timezones() - {"localtime"}
+
+
+class DeliverableEmailValidator(EmailValidator):
+    """Also refuses an address that the mail backend cannot encode, or would rewrite."""
+
+    def __call__(self, value: str | None) -> None:
+        super().__call__(value)
+        local_part = str(value).rpartition("@")[0]
+        with suppress(ValueError):
+            if sanitize_address(str(value), "utf-8").rpartition("@")[0] == local_part:
+                return
+        raise serializers.ValidationError(self.message)
 
 
 class NormalizedEmailField(TrimmedTextField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=254, **kwargs)
-        self.validators.append(EmailValidator())
+        self.validators.append(DeliverableEmailValidator())
 
     def to_internal_value(self, data: Any) -> str:
         # NFKC converts the full-width characters of East Asian keyboards.

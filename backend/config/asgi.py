@@ -1,19 +1,19 @@
 import os
-from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter
-from django.conf import settings
 from django.core.asgi import get_asgi_application
-from django.utils.module_loading import import_string
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-# This sets Django up, so it must precede the import of the consumer's models.
-http_application = get_asgi_application()
-websocket_application = import_string("sync.routing.websocket_application")
+# This sets Django up, so it must precede the imports that load models.
+django_application = get_asgi_application()
 
-application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})
+from config.body_limit import BodyLimitMiddleware  # noqa: E402
+from config.startup import load_services  # noqa: E402
+from sync.routing import websocket_application  # noqa: E402
 
-# Loaded at startup, so that no request pays for it: importing openai takes over a second.
-import_module(settings.ROOT_URLCONF)
-import_string(settings.PLAN_GENERATOR)()
+load_services()
+
+application = ProtocolTypeRouter(
+    {"http": BodyLimitMiddleware(django_application), "websocket": websocket_application}
+)

@@ -5,6 +5,7 @@ from django.utils.cache import get_conditional_response
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import status
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -15,7 +16,6 @@ from common.negotiation import IgnoreAcceptNegotiation
 from common.requests import validate_body
 from common.schema import AUTHENTICATION_ERRORS, BODY_ERRORS, describe_errors
 from photos.models import PhotoSlot
-from photos.parsers import PhotoUploadParser
 from photos.serializers import PhotoQuerySerializer, PhotoUploadSerializer, StoredPhotoSerializer
 from photos.services import delete_photo, delete_room, get_photo, read_photo, store_photo
 
@@ -24,7 +24,7 @@ from photos.services import delete_photo, delete_room, get_photo, read_photo, st
     parameters=[OpenApiParameter("slot", str, OpenApiParameter.PATH, enum=PhotoSlot.values)]
 )
 class PhotoView(APIView):
-    parser_classes = (PhotoUploadParser,)
+    parser_classes = (MultiPartParser,)
     content_negotiation_class = IgnoreAcceptNegotiation
 
     @extend_schema(
@@ -41,7 +41,6 @@ class PhotoView(APIView):
                 ErrorCode.ROOM_DELETED,
                 ErrorCode.PHOTO_TOO_LARGE,
                 ErrorCode.TOO_MANY_PIXELS,
-                ErrorCode.UNSUPPORTED_MEDIA_TYPE,
                 ErrorCode.STORAGE_UNAVAILABLE,
             ),
         },

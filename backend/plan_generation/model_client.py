@@ -1,13 +1,13 @@
 """A client for the chat completions endpoint of an OpenAI-compatible server."""
 
 import json
-from functools import cache
 from typing import Any
 
 import openai
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
 
+from common.openai_client import get_openai_client
 from common.outbound import run_with_timeout
 from plan_generation.generator import InvalidOutputError, ModelUnavailableError
 
@@ -16,12 +16,14 @@ TEMPERATURE = 0.6
 
 
 class ModelClient:
-    def __init__(self, *, base_url: str, model_name: str, api_key: str) -> None:
-        if not base_url or not model_name:
-            raise ImproperlyConfigured("MODEL_BASE_URL and MODEL_NAME must not be empty")
-        self._model_name = model_name
-        # The library requires a key; a server without authentication ignores it.
-        client = openai.AsyncOpenAI(base_url=base_url, api_key=api_key or "none", max_retries=0)
+    def __init__(self) -> None:
+        client = get_openai_client(
+            base_url=settings.MODEL_BASE_URL,
+            api_key=settings.MODEL_API_KEY,
+            setting_name="MODEL_BASE_URL",
+        )
+        if not settings.MODEL_NAME:
+            raise ImproperlyConfigured("MODEL_NAME must not be empty")
         self._completions = client.chat.completions.with_raw_response
 
     def request_json(
@@ -38,7 +40,7 @@ class ModelClient:
         if rejection_reason:
             system_prompt += f"\n\nYour previous reply was rejected. Fix this: {rejection_reason}"
         request = self._completions.create(
-            model=self._model_name,
+            model=settings.MODEL_NAME,
             messages=[
                 {"role": "system", "content": system_prompt},
                 {"role": "user", "content": json.dumps(user_data, ensure_ascii=False)},
@@ -62,18 +64,6 @@ class ModelClient:
             is_transient = status in (408, 429) or status >= 500
             raise ModelUnavailableError(f"HTTP {status}.", is_transient=is_transient) from error
         return _parse_json_object(_get_message_content(response.http_response.content))
-
-
-def get_model_client() -> ModelClient:
-    return _create_model_client(
-        settings.MODEL_BASE_URL, settings.MODEL_NAME, settings.MODEL_API_KEY
-    )
-
-
-@cache
-def _create_model_client(base_url: str, model_name: str, api_key: str) -> ModelClient:
-    # One instance a process shares the connection pool and the TLS context.
-    return ModelClient(base_url=base_url, model_name=model_name, api_key=api_key)
 
 
 def _get_message_content(response_body: bytes) -> str:

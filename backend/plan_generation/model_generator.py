@@ -1,11 +1,11 @@
 from plan_generation.generator import PlanGenerator
-from plan_generation.model_client import get_model_client
+from plan_generation.model_client import ModelClient
 from plan_generation.prompting import PLAN_PROMPT, PLAN_SCHEMA
 
 
 class ModelPlanGenerator(PlanGenerator):
     def __init__(self) -> None:
-        self._client = get_model_client()
+        self._client = ModelClient()
 
     def generate_plan(
         self, *, text: str, room_name: str, timeout_seconds: float, rejection_reason: str | None

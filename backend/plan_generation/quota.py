@@ -51,7 +51,7 @@ def run_with_quota(
 @transaction.atomic
 def reserve_quota(*, user: User, operation: str, idempotency_key: str | None) -> Generation:
     """Return a new reservation, or the completed Generation that has `idempotency_key`."""
-    user = _lock_existing_user(user)
+    user = lock_user(user)
     now = timezone.now()
     generations = Generation.objects.filter(user=user)
     generations.filter(expires_at__lte=now).delete()
@@ -81,7 +81,7 @@ def reserve_quota(*, user: User, operation: str, idempotency_key: str | None) ->
 
 @transaction.atomic
 def _confirm_quota(*, user: User, generation: Generation, result: dict[str, Any]) -> None:
-    user = _lock_existing_user(user)
+    user = lock_user(user)
     user.advance_quota_month()
     # A generation that ends after the month's last midnight belongs to the previous month.
     if generation.month_key == user.month_key:
@@ -93,10 +93,3 @@ def _confirm_quota(*, user: User, generation: Generation, result: dict[str, Any]
         reservation.delete()
     else:
         reservation.update(result=result, expires_at=timezone.now() + RESULT_LIFETIME)
-
-
-def _lock_existing_user(user: User) -> User:
-    try:
-        return lock_user(user)
-    except User.DoesNotExist as error:
-        raise ApiError(ErrorCode.ACCOUNT_DELETED) from error

@@ -5,7 +5,7 @@ from django.conf import settings
 from django.utils import timezone
 
 from common.errors import ApiError, ErrorCode
-from subscriptions.google_play_client import acknowledge_purchase, fetch_purchase
+from subscriptions.google_play_client import acknowledge_purchase, fetch_purchase, get_session
 from subscriptions.models import MAX_STORE_ID_LENGTH
 from subscriptions.verifier import PRODUCT_IDS, ReceiptVerifier, SubscriptionState
 
@@ -28,6 +28,8 @@ class GooglePlayVerifier(ReceiptVerifier):
         if not settings.GOOGLE_PLAY_PACKAGE_NAME or not settings.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE:
             message = "GOOGLE_PLAY_PACKAGE_NAME and GOOGLE_PLAY_SERVICE_ACCOUNT_FILE must be set."
             raise ApiError(ErrorCode.STORE_NOT_CONFIGURED, message)
+        # Reads the key file, so that an invalid one fails at startup.
+        get_session(settings.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE)
 
     def verify_receipt(self, receipt: str) -> SubscriptionState:
         if not PURCHASE_TOKEN_PATTERN.fullmatch(receipt):

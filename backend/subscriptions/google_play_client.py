@@ -1,6 +1,7 @@
 """A client for the two Android Publisher API methods that subscriptions need."""
 
 import logging
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
 from functools import cache
 
@@ -17,6 +18,9 @@ from subscriptions.payloads import StorePayload
 logger = logging.getLogger(__name__)
 
 SCOPE = "https://www.googleapis.com/auth/androidpublisher"
+
+# The timeout of requests applies to each read, so a request runs here and its caller stops waiting.
+_request_executor = ThreadPoolExecutor(max_workers=16, thread_name_prefix="google-play")
 
 
 class LineItem(StorePayload):
@@ -56,19 +60,20 @@ def _send_request(method: str, path: str) -> requests.Response:
         f"{settings.GOOGLE_PLAY_BASE_URL}/androidpublisher/v3/applications"
         f"/{settings.GOOGLE_PLAY_PACKAGE_NAME}/purchases/{path}"
     )
-    session = _create_session(settings.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE)
+    timeout_seconds = settings.GOOGLE_PLAY_TIMEOUT_SECONDS
+    session = get_session(settings.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE)
+    future = _request_executor.submit(session.request, method, url, timeout=timeout_seconds)
     try:
-        response: requests.Response = session.request(  # type: ignore[no-untyped-call]
-            method, url, timeout=settings.GOOGLE_PLAY_TIMEOUT_SECONDS
-        )
-    except (requests.RequestException, GoogleAuthError) as error:
+        response: requests.Response = future.result(timeout_seconds)
+    except (requests.RequestException, GoogleAuthError, TimeoutError) as error:
+        future.cancel()
         # The exception's message has the URL, and with it the purchase token.
         raise _report_failure(type(error).__name__) from error
     return response
 
 
 @cache
-def _create_session(service_account_file: str) -> AuthorizedSession:
+def get_session(service_account_file: str) -> AuthorizedSession:
     # One instance a process shares the access token and the connection pool.
     credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
         service_account_file, scopes=[SCOPE]

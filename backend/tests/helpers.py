@@ -1,4 +1,3 @@
-import socket
 import threading
 from concurrent.futures import ThreadPoolExecutor
 
@@ -34,9 +33,3 @@ def run_concurrently(function, count):
 
     with ThreadPoolExecutor(count) as executor:
         return list(executor.map(run, range(count)))
-
-
-def find_free_port():
-    with socket.socket() as listener:
-        listener.bind(("127.0.0.1", 0))
-        return listener.getsockname()[1]

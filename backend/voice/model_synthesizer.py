@@ -1,12 +1,11 @@
 """A client for the speech endpoint of an OpenAI-compatible server."""
 
-from functools import cache
-
 import httpx2
 import openai
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
 
+from common.openai_client import get_openai_client
 from common.outbound import run_with_timeout
 from voice.synthesizer import CONTENT_TYPE_BY_FORMAT, SpeechSynthesizer, SpeechUnavailableError
 
@@ -16,17 +15,19 @@ MAX_CLIP_BYTES = 5_000_000
 
 class ModelSpeechSynthesizer(SpeechSynthesizer):
     def __init__(self) -> None:
-        if not (settings.SPEECH_BASE_URL and settings.SPEECH_MODEL and settings.SPEECH_VOICE):
-            raise ImproperlyConfigured(
-                "SPEECH_BASE_URL, SPEECH_MODEL and SPEECH_VOICE must not be empty"
-            )
+        self._client = get_openai_client(
+            base_url=settings.SPEECH_BASE_URL,
+            api_key=settings.SPEECH_API_KEY,
+            setting_name="SPEECH_BASE_URL",
+        )
+        if not (settings.SPEECH_MODEL and settings.SPEECH_VOICE):
+            raise ImproperlyConfigured("SPEECH_MODEL and SPEECH_VOICE must not be empty")
         if settings.SPEECH_FORMAT not in CONTENT_TYPE_BY_FORMAT:
             raise ImproperlyConfigured(
                 f"SPEECH_FORMAT must be one of {', '.join(CONTENT_TYPE_BY_FORMAT)}"
             )
         self.audio_format = settings.SPEECH_FORMAT
         self.voice_id = f"{settings.SPEECH_MODEL}/{settings.SPEECH_VOICE}"
-        self._client = _create_client(settings.SPEECH_BASE_URL, settings.SPEECH_API_KEY)
 
     def synthesize_speech(self, *, text: str, timeout_seconds: float) -> bytes:
         try:
@@ -57,9 +58,3 @@ class ModelSpeechSynthesizer(SpeechSynthesizer):
         if not audio or content_type.startswith(("text/", "application/json")):
             raise SpeechUnavailableError("The speech server's response is not audio.")
         return bytes(audio)
-
-
-@cache
-def _create_client(base_url: str, api_key: str) -> openai.AsyncOpenAI:
-    # The library requires a key; a server without authentication ignores it.
-    return openai.AsyncOpenAI(base_url=base_url, api_key=api_key or "none", max_retries=0)

@@ -1,6 +1,5 @@
 import hashlib
 import logging
-import unicodedata
 import uuid
 from dataclasses import dataclass
 from datetime import timedelta
@@ -49,7 +48,6 @@ def get_clip_audio(*, user: User, text: str) -> Audio:
     consume_rate_limits([(REQUEST_LIMIT, str(user.id))])
     synthesizer = get_speech_synthesizer()
     audio_format = synthesizer.audio_format
-    text = " ".join(unicodedata.normalize("NFC", text).split())
     identity = f"{synthesizer.voice_id}\n{audio_format}\n{text}"
     cache_key = hashlib.sha256(identity.encode()).hexdigest()
 

@@ -1,5 +1,5 @@
 from plan_generation.limits import MAX_STEP_TEXT_LENGTH
-from plan_generation.model_client import get_model_client
+from plan_generation.model_client import ModelClient
 from plan_generation.prompting import (
     PRODUCTS_SCHEMA,
     SAFETY_RULES,
@@ -34,7 +34,7 @@ class ModelSubstepGenerator(SubstepGenerator):
     def generate_substeps(
         self, request: SubstepRequest, *, timeout_seconds: float, rejection_reason: str | None
     ) -> object:
-        return get_model_client().request_json(
+        return ModelClient().request_json(
             system_prompt=SUBSTEPS_PROMPT,
             user_data={
                 "title": request.title,

@@ -80,6 +80,7 @@ def test_patch_ignores_read_only_fields():
     [
         ("timezone", "Mars/Olympus"),
         ("timezone", "../UTC"),
+        ("timezone", "localtime"),
         ("timezone", None),
         ("audioDefault", "loud"),
         ("reminderTime", "24:00"),

@@ -1,47 +1,28 @@
-import re
-from email import message_from_bytes
-
 import pytest
-from aiosmtpd.controller import Controller
 
-from tests.helpers import find_free_port, get_error
+from tests.helpers import get_error
+from tests.processes import find_free_port
+from tests.smtp_server import run_smtp_server
 
 EMAIL = "sam@example.com"
 
 
-class RecordingHandler:
-    def __init__(self):
-        self.envelopes = []
-        self.recipient_reply = "250 OK"
-
-    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
-        envelope.rcpt_tos.append(address)
-        return self.recipient_reply
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.envelopes.append(envelope)
-        return "250 OK"
-
-
 @pytest.fixture
 def smtp_server(settings):
-    handler = RecordingHandler()
-    controller = Controller(handler, hostname="127.0.0.1", port=find_free_port())
-    controller.start()
-    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
-    settings.EMAIL_HOST = controller.hostname
-    settings.EMAIL_PORT = controller.port
-    settings.EMAIL_USE_TLS = False
-    yield handler
-    controller.stop()
+    with run_smtp_server() as server:
+        settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+        settings.EMAIL_HOST = "127.0.0.1"
+        settings.EMAIL_PORT = server.port
+        settings.EMAIL_USE_TLS = False
+        yield server
 
 
 def request_code(client):
     return client.post("/auth/email/request", {"email": EMAIL})
 
 
-def verify_mailed_code(client, envelope):
-    code = re.search(r"\d{6}", message_from_bytes(envelope.content).get_payload()).group()
+def verify_mailed_code(client, smtp_server):
+    code = smtp_server.get_latest_code(EMAIL)
     return client.post("/auth/email/verify", {"email": EMAIL, "code": code})
 
 
@@ -50,13 +31,22 @@ def test_code_delivered_over_smtp_signs_in(api_client, smtp_server):
 
     [envelope] = smtp_server.envelopes
     assert envelope.rcpt_tos == [EMAIL]
-    assert verify_mailed_code(api_client, envelope).status_code == 200
+    assert verify_mailed_code(api_client, smtp_server).status_code == 200
 
 
 def test_rejected_recipient_is_reported_on_the_email_field(api_client, smtp_server):
     smtp_server.recipient_reply = "550 No such user"
 
     assert list(request_code(api_client).json()["fields"]) == ["email"]
+
+
+@pytest.mark.parametrize(
+    "email", [f"sam@{'ä' * 63}.com", "=?utf-8?q?sam?=@example.com", '""@example.com']
+)
+def test_address_that_smtp_cannot_carry_is_reported_on_its_field(api_client, smtp_server, email):
+    response = api_client.post("/auth/email/request", {"email": email})
+
+    assert list(response.json()["fields"]) == ["email"]
 
 
 def test_deferred_recipient_is_mail_unavailable(api_client, smtp_server):
@@ -81,4 +71,4 @@ def test_failed_resend_keeps_the_previous_code(api_client, smtp_server, settings
 
     request_code(api_client)
 
-    assert verify_mailed_code(api_client, smtp_server.envelopes[0]).status_code == 200
+    assert verify_mailed_code(api_client, smtp_server).status_code == 200

@@ -41,6 +41,14 @@ def test_json_of_another_shape_is_a_validation_error(api_client, body):
     assert get_error(post_raw_body(api_client, body)) == (400, "validation_error")
 
 
+def test_error_that_quotes_a_lone_surrogate_is_rendered(authenticated_client):
+    body = '{"audioDefault": "\\ud83e"}'
+
+    response = authenticated_client.patch("/account", body, content_type="application/json")
+
+    assert get_error(response) == (400, "validation_error")
+
+
 def test_oversized_body_is_payload_too_large(api_client, settings):
     settings.DATA_UPLOAD_MAX_MEMORY_SIZE = 100
 

@@ -28,6 +28,31 @@ def test_settings_refuse_a_missing_or_weak_value(name, value):
     assert name in result.stderr.splitlines()[-1]
 
 
+@pytest.mark.parametrize(
+    ("overrides", "expected_text"),
+    [
+        ({"MODEL_BASE_URL": "localhost:11434/v1"}, "MODEL_BASE_URL"),
+        ({"SPEECH_VOICE": ""}, "SPEECH_VOICE"),
+        (
+            dict.fromkeys(
+                ["APPLE_CLIENT_ID", "APPLE_TEAM_ID", "APPLE_KEY_ID", "APPLE_PRIVATE_KEY"], "invalid"
+            ),
+            "APPLE_PRIVATE_KEY",
+        ),
+        (
+            {"GOOGLE_PLAY_PACKAGE_NAME": "app", "GOOGLE_PLAY_SERVICE_ACCOUNT_FILE": "missing.json"},
+            "missing.json",
+        ),
+    ],
+    ids=["model", "speech", "apple", "google"],
+)
+def test_invalid_service_setting_stops_the_application_at_startup(overrides, expected_text):
+    result = run_in_production("import config.asgi", **overrides)
+
+    assert result.returncode == 1
+    assert expected_text in result.stderr.splitlines()[-1]
+
+
 def test_defaults_require_tls_and_trust_no_proxy():
     result = run_in_production(
         "from config.settings import *\n"

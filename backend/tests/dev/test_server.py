@@ -9,16 +9,12 @@ import threading
 from contextlib import closing
 
 import httpx2
-import psycopg
 import pytest
 from django.conf import settings
-from django.db import connection
-from psycopg import sql
 
-from tests.helpers import find_free_port
 from tests.model_server import build_completion, run_model_server
 from tests.plan_generation.outputs import build_output
-from tests.processes import build_database_url, wait_until
+from tests.processes import build_database_url, find_free_port, reserve_database_name, wait_until
 
 COMMAND = [sys.executable, "-m", "dev"]
 
@@ -38,12 +34,8 @@ def model_server():
 
 @pytest.fixture(scope="module")
 def missing_database_url():
-    database_name = f"test_dev_server_{os.getpid()}"
-    yield build_database_url(database_name)
-    parameters = {**connection.get_connection_params(), "dbname": "postgres"}
-    with psycopg.connect(**parameters, autocommit=True) as maintenance:
-        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-        maintenance.execute(statement.format(sql.Identifier(database_name)))
+    with reserve_database_name() as database_name:
+        yield build_database_url(database_name)
 
 
 @pytest.fixture(scope="module")

@@ -5,10 +5,11 @@ import pytest
 from django.core.exceptions import ImproperlyConfigured
 
 from plan_generation.generator import get_plan_generator
-from tests.helpers import find_free_port, get_error
+from tests.helpers import get_error
 from tests.model_server import Reply, build_completion
 from tests.plan_generation.outputs import build_output, build_step
 from tests.plan_generation.requests import get_used_count, request_plan
+from tests.processes import find_free_port
 
 VALID_JSON = json.dumps(build_output())
 EXPECTED_PLAN = {"title": "One clear shelf", "steps": [build_step()]}
@@ -123,6 +124,7 @@ def test_refused_connection_is_model_unavailable(authenticated_client, model_ser
     settings.MODEL_BASE_URL = f"http://127.0.0.1:{find_free_port()}/v1"
 
     assert get_error(request_plan(authenticated_client)) == MODEL_UNAVAILABLE
+    assert get_used_count(authenticated_client) == 0
 
 
 def test_slowly_arriving_reply_ends_at_the_total_deadline(
@@ -133,6 +135,7 @@ def test_slowly_arriving_reply_ends_at_the_total_deadline(
     model_server.replies = [build_completion(VALID_JSON, byte_interval_seconds=0.05)]
 
     assert get_error(request_plan(authenticated_client)) == MODEL_UNAVAILABLE
+    assert get_used_count(authenticated_client) == 0
 
 
 def test_logs_contain_neither_the_text_nor_the_output(authenticated_client, model_server, caplog):

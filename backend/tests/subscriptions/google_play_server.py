@@ -1,6 +1,8 @@
 """A loopback stand-in for Google's token endpoint and the Android Publisher API."""
 
 import json
+import time
+from contextlib import suppress
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qs
 
@@ -58,7 +60,10 @@ class GooglePlayRequestHandler(BaseHTTPRequestHandler):
         self.send_response(status)
         self.send_header("Content-Type", "application/json")
         self.end_headers()
-        self.wfile.write(json.dumps(body).encode())
+        with suppress(ConnectionError):
+            for character in json.dumps(body):
+                self.wfile.write(character.encode())
+                time.sleep(self.server.byte_interval_seconds)
 
     def log_message(self, format, *args):
         pass
@@ -70,6 +75,7 @@ class GooglePlayServer(ThreadingHTTPServer):
         self.base_url = f"http://127.0.0.1:{self.server_port}"
         self.purchases = {}
         self.query_count = 0
+        self.byte_interval_seconds = 0
         # A (status, body) pair.
         self.query_failure = None
         self.token_status = 200

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.factories import UserFactory
-from tests.helpers import find_free_port, get_error
+from tests.helpers import get_error
+from tests.processes import find_free_port
 from tests.subscriptions.google_play_server import build_purchase
 from tests.subscriptions.requests import add_days, confirm_receipt, get_pro_expiry, is_pro
 
@@ -73,6 +74,14 @@ def test_unreachable_api_is_retryable_and_logs_no_token(google_play, user, setti
 
     assert get_error(confirm_token(user, "private-token")) == (503, "store_unavailable")
     assert "private-token" not in caplog.text
+
+
+def test_slowly_arriving_reply_ends_at_the_total_deadline(google_play, user, settings):
+    settings.GOOGLE_PLAY_TIMEOUT_SECONDS = 0.5
+    google_play.purchases["token"] = build_purchase()
+    google_play.byte_interval_seconds = 0.01
+
+    assert get_error(confirm_token(user)) == (503, "store_unavailable")
 
 
 def test_refused_service_account_is_retryable(google_play, user):

@@ -1,7 +1,8 @@
 import pytest
 
 from support.reports import USER_REPORT_LIMIT
-from tests.helpers import find_free_port, get_error
+from tests.helpers import get_error
+from tests.processes import find_free_port
 
 
 def report_plan(client, **overrides):

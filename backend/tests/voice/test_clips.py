@@ -52,7 +52,7 @@ def test_lapsed_user_is_refused_a_cached_clip(pro_user, time_machine):
     assert get_error(request_clip(pro_user)) == (402, "pro_required")
 
 
-@pytest.mark.parametrize("text", ["", "   ", "a" * 301, "a\0", None, 5], ids=range(6))
+@pytest.mark.parametrize("text", ["", "   ", "a" * 301, "a\0", "\x85", None, 5], ids=range(7))
 def test_invalid_text_is_named(pro_user, text):
     assert list(request_clip(pro_user, text).json()["fields"]) == ["text"]
 

@@ -1,8 +1,9 @@
 import pytest
 from django.core.exceptions import ImproperlyConfigured
 
-from tests.helpers import find_free_port, get_error
+from tests.helpers import get_error
 from tests.model_server import Reply
+from tests.processes import find_free_port
 from tests.voice.requests import AUDIO, build_audio_reply, request_clip
 from voice.synthesizer import get_speech_synthesizer
 
