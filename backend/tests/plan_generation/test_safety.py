@@ -51,6 +51,11 @@ def test_compatible_products_are_safe(products):
         ["Dab on hydrogen peroxide", "Spray vinegar on top"],
         ["Pour in the drain cleaner", "Try a different brand of drain cleaner"],
         ["Pour in Drano", "Follow with Liquid-Plumr"],
+        ["Spray mould remover on the grout", "Descale the shower head"],
+        ["Wipe the seat with a chlorine cleaner", "Squirt Toilet Duck under the rim"],
+        ["Spray Tilex on the tiles", "Soak the tap in Lime-A-Way"],
+        ["Fill the sink with diluted bleach", "Scrub it with Bar Keepers Friend"],
+        ["Pour drain gel down the plughole", "Rinse the basin with bleach"],
     ],
 )
 def test_undeclared_products_in_different_steps_are_unsafe(texts):
@@ -79,6 +84,8 @@ def test_one_drain_cleaner_in_two_steps_is_safe():
         "Use an ammonia-free spray",
         "Use a non-bleach, lemon-scented wipe",
         "Fold the bleached towels",
+        "Make sure the cleaner doesn't contain bleach",
+        "Bleach and ammonia must never be mixed",
     ],
 )
 def test_warning_or_absence_is_not_use(text):
@@ -100,6 +107,7 @@ def test_warning_or_absence_is_not_use(text):
         "Apply bleach (do not mix with vinegar)",
         "Never use ammonia. Bleach is enough",
         "Spray ｂｌｅａｃｈ",
+        "Spray on bleach, which must never be mixed",
     ],
 )
 def test_negation_of_something_else_leaves_the_product_in_use(text):
