@@ -3,6 +3,7 @@
 import json
 import re
 import unicodedata
+from difflib import get_close_matches
 from typing import Any
 
 from django.conf import settings
@@ -31,14 +32,14 @@ WORDS_BY_ROOM_TYPE = {
 ROOM_WORDS = set().union(*WORDS_BY_ROOM_TYPE.values())
 RESET_WORDS = split_words(
     "chaos deep dirty disaster disgusting everything filthy gross mess messy nightmare overwhelmed"
-    " reset tip whole wreck"
+    " reset tip whole wreck everywhere weeks months ages"
 )
 SHORT_CHORE_WORDS = split_words("quick small five few anything something")
 # Words that name no object: "wash the dog" must not select the plan for dishes.
 GENERAL_WORDS = split_words(
     "a all an and at away change clean cleaning clear do empty help here i in is it just m make me"
     " move my need needs of our out pick please room s smell so sort space start the things this"
-    " tidy tidying to up very wash washing wet"
+    " tidy tidying to up very wash washing wet aufräumen putzen limpiar el la nettoyer ranger"
 )
 NON_OBJECT_WORDS = ROOM_WORDS | RESET_WORDS | SHORT_CHORE_WORDS | GENERAL_WORDS
 # These mean another object in another room: a kitchen table is not a nightstand.
@@ -56,6 +57,11 @@ PHRASE_REPLACEMENTS = {
     "away clothes": "fold",
 }
 
+KEYWORDS = {keyword for plan in STARTER_PLANS for keyword in plan["keywords"]}
+# Short words are too similar to one another for spelling correction: "shelf" and "shell".
+MIN_CORRECTED_WORD_LENGTH = 7
+MIN_SPELLING_SIMILARITY = 0.9
+
 ROOM_DEPENDENT_WORD_SCORE = 0.35
 SAME_ROOM_SCORE = 0.6
 GENERIC_ROOM_SCORE = 0.3
@@ -65,7 +71,7 @@ def find_starter_plan(*, text: str, room_name: str) -> StarterPlan | None:
     """Return None if `text` names an object that no starter plan covers."""
     for phrase, replacement in PHRASE_REPLACEMENTS.items():
         text = text.casefold().replace(phrase, replacement)
-    words = split_words(text)
+    words = {_correct_spelling(word) for word in split_words(text)}
     room_type = _find_room_type(words) or _find_room_type(split_words(room_name))
     object_words = words - NON_OBJECT_WORDS
     # "Do the laundry" names a chore, although "laundry" is also a room.
@@ -81,9 +87,15 @@ def find_starter_plan(*, text: str, room_name: str) -> StarterPlan | None:
         return best_plan
     if object_words and not words & RESET_WORDS:
         return None
-    if words & SHORT_CHORE_WORDS:
+    if words & SHORT_CHORE_WORDS and not words & RESET_WORDS:
         return _get_plan(GENERIC_ROOM_TYPE, keyword="quick")
-    return _get_plan(room_type or GENERIC_ROOM_TYPE, keyword="reset") if words else None
+    return _get_plan(room_type or GENERIC_ROOM_TYPE, keyword="reset")
+
+
+def _correct_spelling(word: str) -> str:
+    if len(word) < MIN_CORRECTED_WORD_LENGTH or word in NON_OBJECT_WORDS:
+        return word
+    return next(iter(get_close_matches(word, KEYWORDS, 1, MIN_SPELLING_SIMILARITY)), word)
 
 
 def _find_room_type(words: set[str]) -> str | None:

@@ -5,6 +5,8 @@ from typing import Any
 
 from plan_generation.limits import MAX_TITLE_LENGTH
 
+Steps = tuple[tuple[str, int], ...]
+
 MAX_OBJECT_LENGTH = 40
 
 SORTING_STEPS = (
@@ -31,23 +33,23 @@ MOPPING_STEPS = (
     ("Mop the {object}, from the far corner to the door", 7),
     ("Empty the bucket and stand the mop up to dry", 2),
 )
-GENERAL_STEPS = (
-    ("Walk over and touch the first thing for “{object}”", 1),
-    ("Put any trash you see there in a bag", 2),
-    ("Move what lives elsewhere into one pile", 3),
-    ("Do the easiest part of “{object}”", 4),
+GENERAL_STEPS: Steps = (
+    ("Go and stand where the job is", 1),
+    ("Clear a small space to work in", 2),
+    ("Fetch the first thing you\u2019ll need", 2),
+    ("Do the easiest part", 4),
     ("Keep going on the part right next to it", 5),
-    ("Put the pile away and take the bag out", 3),
+    ("Put away what you used", 2),
 )
 
-STEPS_BY_VERB: dict[str, tuple[tuple[str, int], ...]] = {
+STEPS_BY_VERB: dict[str, Steps] = {
     **dict.fromkeys(("sort", "tidy", "organise", "organize", "declutter", "clear"), SORTING_STEPS),
     **dict.fromkeys(("clean", "wipe", "wash", "scrub", "polish", "rinse"), CLEANING_STEPS),
     "mop": MOPPING_STEPS,
 }
 # "Please wipe down my bike today" has the verb "wipe" and the object "bike".
 CHORE_PATTERN = re.compile(
-    r"(?:(?:please|help me|i need to|i want to|i have to|need to) )*(?:deep )?"
+    r"(?:(?:please|can you|help me|(?:i )?(?:need|want|have) to) )*(?:deep )?"
     rf"(?P<verb>{'|'.join(STEPS_BY_VERB)})(?: (?:up|out|down|off|through))?"
     r"(?: (?:the|my|our|a|an|this|that|these|those))? (?P<object>\w[\w ']*?)"
     r"(?: (?:please|today|now))*\W*",
@@ -57,15 +59,13 @@ CHORE_PATTERN = re.compile(
 
 def compose_plan(text: str) -> dict[str, Any]:
     chore = " ".join(text.split()) or "Tidy up"
+    chore = "Mop the floor" if chore.casefold() == "mop" else chore
     match = CHORE_PATTERN.fullmatch(chore)
+    title, object_name, steps = chore, "", GENERAL_STEPS
     if match and len(match["object"]) <= MAX_OBJECT_LENGTH:
         object_name = match["object"]
-        steps = STEPS_BY_VERB.get(match["verb"].lower(), GENERAL_STEPS)
         title = f"{match['verb']} the {object_name}"
-    else:
-        object_name = _truncate_text(chore, MAX_OBJECT_LENGTH)
-        steps = GENERAL_STEPS
-        title = chore
+        steps = STEPS_BY_VERB.get(match["verb"].lower(), GENERAL_STEPS)
     return {
         "title": _truncate_text(title[0].upper() + title[1:], MAX_TITLE_LENGTH),
         "steps": [
