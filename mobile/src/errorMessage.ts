@@ -9,8 +9,11 @@ const MESSAGE_KEYS: Partial<Record<ApiErrorCode, MessageKey>> = {
 };
 
 /** Words a failure for the user. A screen handles the codes particular to it before calling this. */
-export function getErrorMessage(error: unknown): string {
+export function getErrorMessage(
+  error: unknown,
+  localErrorKey: MessageKey = 'errors.saveFailed',
+): string {
   const code = getApiErrorCode(error);
-  if (code === null) return translate('errors.saveFailed');
+  if (code === null) return translate(localErrorKey);
   return translate(MESSAGE_KEYS[code] ?? 'errors.server');
 }

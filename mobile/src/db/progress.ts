@@ -1,5 +1,5 @@
-import { and, count, desc, eq, exists, isNotNull, sql } from 'drizzle-orm';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { and, count, desc, eq, exists, isNotNull, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '../domain/localDate';
 import type { Executor } from './database';

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getApiErrorCode } from '../../api/apiError';
 import { useServices } from '../../context/ServicesContext';
 import type { Session } from '../../db/sessions';
 import { getErrorMessage } from '../../errorMessage';
@@ -30,7 +29,7 @@ export function ShareButton({ session, size }: ShareButtonProps): ReactElement {
       );
       await sharing.shareView(view);
     } catch (error) {
-      showToast(getApiErrorCode(error) ? getErrorMessage(error) : translate('sharing.failed'));
+      showToast(getErrorMessage(error, 'sharing.failed'));
     } finally {
       setCardProps(null);
       setIsSharing(false);
