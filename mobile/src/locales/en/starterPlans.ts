@@ -1,6 +1,6 @@
 export const starterPlans = {
   title: 'Starter plans',
-  subtitle: 'Ready-made, always free, and they work offline',
+  subtitle: 'Ready-made and always free, even offline',
   label: 'Starter plan',
   inlineLabel: 'starter plan',
   savedLabel: 'in your plans',
