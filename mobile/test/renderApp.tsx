@@ -14,6 +14,8 @@ function AuthProbe({ onMount }: { onMount: (controller: AuthController) => void 
 
 /** Launches the whole app on `device`. Create its data first, through `device.signIn()`. */
 export async function renderApp(device: TestDevice) {
+  // Jobs, queries and timers update the tree between a test's statements, as they do on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   let controller: AuthController | undefined;
 
   async function launch() {
@@ -65,4 +67,15 @@ export async function fillField(label: string | RegExp, text: string) {
 
 export async function selectOption(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+/** The second press arrives after the work of the first, while its control still animates away. */
+export async function pressButtonTwice(name: string | RegExp) {
+  const { onClick } = (await screen.findByRole('button', { name })).props;
+  for (let pressIndex = 0; pressIndex < 2; pressIndex += 1) {
+    await act(async () => {
+      onClick({});
+      await new Promise(setImmediate);
+    });
+  }
 }

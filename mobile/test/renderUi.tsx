@@ -1,15 +1,14 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { UiProvider } from '../src/components/ui';
+import { SheetProvider, UiProvider } from '../src/components/ui';
 
 function UiProviders({ children }: React.PropsWithChildren) {
   return (
     <GestureHandlerRootView>
       <UiProvider SheetTextInput={TextInput}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </UiProvider>
     </GestureHandlerRootView>
   );

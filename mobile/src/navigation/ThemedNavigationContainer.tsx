@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { SheetProvider } from '../components/ui';
 import { useTheme } from '../theme';
 
 type ThemedNavigationContainerProps = { initialState?: InitialState; children: ReactNode };
@@ -24,7 +24,7 @@ export function ThemedNavigationContainer({
 
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </NavigationContainer>
   );
 }

@@ -4,7 +4,6 @@ import {
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
 import {
-  type PropsWithChildren,
   type ReactElement,
   type RefObject,
   useCallback,
@@ -19,6 +18,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radii, sizes, spacing, useTheme } from '../../theme';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { GetIsSheetClosedContext } from './sheetContext';
+import { SheetContainer } from './SheetProvider';
 import { useAndroidBack } from './useAndroidBack';
 
 export type SheetModalProps = SheetContentProps & {
@@ -57,6 +58,7 @@ function PresentedModal({
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
+  const getIsClosed = useCallback(() => onCloseRef.current === null, []);
 
   // Null once closed or unmounted, so a late onDismiss cannot close the next opening.
   useLayoutEffect(() => {
@@ -96,14 +98,16 @@ function PresentedModal({
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
         onDismiss={requestClose}
-        containerComponent={ModalContainer}
+        containerComponent={SheetContainer}
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         style={{ marginHorizontal: Math.max(width - sizes.maxContentWidth, 0) / 2 }}
         backgroundStyle={{ backgroundColor: colors.sheet }}
       >
-        <SheetContent {...contentProps} />
+        <GetIsSheetClosedContext value={getIsClosed}>
+          <SheetContent {...contentProps} />
+        </GetIsSheetClosedContext>
       </BottomSheetModal>
     </>
   );
@@ -124,14 +128,6 @@ function ModalToggle({ modalRef, isOpen }: ModalToggleProps): null {
   return null;
 }
 
-function ModalContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View role="dialog" aria-modal style={styles.container}>
-      {children}
-    </View>
-  );
-}
-
 // The library's background and handle are focusable, with labels that cannot be translated.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
@@ -142,7 +138,6 @@ function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: {
     width: 38,

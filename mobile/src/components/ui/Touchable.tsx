@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, use, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { motion } from '../../theme';
+import { GetIsSheetClosedContext } from './sheetContext';
 
 /** While a returned promise is pending, the control ignores further presses. */
 export type PressHandler = () => unknown;
@@ -19,9 +20,10 @@ type TouchableProps = Omit<PressableProps, 'onPress' | 'style'> & {
 
 export function Touchable({ onPress, style, ...props }: TouchableProps): ReactElement {
   const isPendingRef = useRef(false);
+  const getIsSheetClosed = use(GetIsSheetClosedContext);
 
   function handlePress(): void {
-    if (isPendingRef.current) return;
+    if (isPendingRef.current || getIsSheetClosed()) return;
     const result = onPress();
     if (result instanceof Promise) {
       isPendingRef.current = true;

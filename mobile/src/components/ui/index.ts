@@ -20,6 +20,7 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export type { SheetTextInputComponent } from './sheetContext';
+export { SheetProvider } from './SheetProvider';
 export { SpeechBubble } from './SpeechBubble';
 export { Spinner } from './Spinner';
 export { SwitchRow } from './SwitchRow';
