@@ -1,14 +1,17 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` in place of leaving the screen. */
 export function useAndroidBack(onBack: () => void, isEnabled = true): void {
+  // The latest subscription runs first, so resubscribing on a render would overtake an open sheet.
+  const handleBack = useEffectEvent(onBack);
+
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +27,7 @@ export function CodeForm({ email, onChangeAddress }: CodeFormProps): ReactElemen
   const [hasResent, setHasResent] = useState(false);
   const hint = translate(hasResent ? 'auth.resent' : 'auth.codeHint');
   useAnnouncement(hasResent ? hint : null);
-  useAndroidBack(onChangeAddress);
+  useAndroidBack(onChangeAddress, useIsFocused());
 
   function verifyCode(value: string): void {
     if (value.length < CODE_LENGTH) setErrorMessage(translate('auth.codeIncomplete'));

@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 
 import type { Interruption } from '../../components/session/InterruptionSheet';
+import { useAndroidBack } from '../../components/ui';
 import { useErrorToast } from '../../components/useErrorToast';
 import type { Session } from '../../db/sessions';
 import type { SessionEvent } from '../../domain/session';
@@ -25,20 +25,12 @@ export function useSessionActions(session: Session, onLeave: () => void): Sessio
   const runWithErrorToast = useErrorToast();
   const [interruption, setInterruption] = useState<Interruption | null>(null);
   const [expandingStepIndex, setExpandingStepIndex] = useState<number | null>(null);
+  const isFocused = useIsFocused();
   const stepIndex = session.outcomes.length;
   const isOpen = session.endedAt === null;
 
   // Android's back button asks, as the close button does.
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setInterruption('quit');
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isOpen]),
-  );
+  useAndroidBack(() => setInterruption('quit'), isOpen && isFocused);
 
   function applyEvent(event: SessionEvent, onSuccess?: () => void): Promise<void> {
     return runWithErrorToast(async () => {
