@@ -45,6 +45,8 @@ export class TestDevice {
   readonly notifications = new FakeNotifications();
   readonly photos = new FakePhotoServices();
   readonly sockets = new FakeSockets();
+  /** While `isFull`, database and settings writes fail, and reads work. */
+  readonly disk = { isFull: false };
   private nowMs: number;
 
   constructor({ now = DEFAULT_TIME, account }: TestDeviceOptions = {}) {
@@ -73,8 +75,8 @@ export class TestDevice {
       timePicker: { Picker: FakeTimePicker, uses24HourClock: jest.fn(() => true) },
       ...this.photos.services,
       secureStorage: createMemoryStorage(),
-      settingsStorage: createMemoryStorage(),
-      sqlite: createMemorySqliteDriver(),
+      settingsStorage: createMemoryStorage(this.disk),
+      sqlite: createMemorySqliteDriver(this.disk),
       SheetTextInput: TextInput,
     } satisfies Services;
   }

@@ -38,6 +38,14 @@ export function expireOpenSession(scope: AccountScope): Promise<void> {
   });
 }
 
+/** Returns the active session unless it has expired. It writes nothing, so it works on a full disk. */
+export async function findInterruptedSessionId(scope: AccountScope): Promise<string | null> {
+  const openSession = await scope.database.read(findOpenSession);
+  if (openSession === null) return null;
+  const { state } = reduceSession(openSession, { type: 'expire' }, scope.services.clock.now());
+  return state === 'active' ? openSession.id : null;
+}
+
 export function dismissRemainderOffer(scope: AccountScope): Promise<void> {
   return scope.database.write((executor) => setRemainderOffer(executor, null));
 }

@@ -2,12 +2,11 @@ import { Mutex } from 'async-mutex';
 
 import type { AccountScope } from '../accountScope';
 import { eraseAccountData, openAccount, type AccountHandle } from '../actions/accountScope';
-import { expireOpenSession } from '../actions/sessionEvents';
+import { findInterruptedSessionId } from '../actions/sessionEvents';
 import { revokeRefreshToken } from '../api/auth';
 import { createApiClient } from '../api/client';
 import type { SignInResult } from '../api/generated';
 import { loadSignedInAccount } from '../db/credentials';
-import { findOpenSession } from '../db/sessions';
 import { beginRestore } from '../db/syncState';
 import type { Account } from '../domain/account';
 import { createObservable, type Observable } from '../services/observable';
@@ -43,7 +42,9 @@ export function createAuthController(services: Services): AuthController {
   }
 
   async function openScope(account: Account): Promise<AccountScope> {
-    handle ??= await openAccount(services, account, () => void eraseAccount(account.id));
+    handle ??= await openAccount(services, account, () => {
+      eraseAccount(account.id).catch(console.error);
+    });
     return handle.scope;
   }
 
@@ -60,9 +61,7 @@ export function createAuthController(services: Services): AuthController {
   }
 
   async function enterAccount(scope: AccountScope): Promise<void> {
-    await expireOpenSession(scope);
-    const openSession = await scope.database.read(findOpenSession);
-    const interruptedSessionId = openSession?.state === 'active' ? openSession.id : null;
+    const interruptedSessionId = await findInterruptedSessionId(scope);
     state.set({ status: 'signedIn', scope, interruptedSessionId });
     BACKGROUND_JOBS.forEach((job) => scheduleJob(scope, job));
   }
