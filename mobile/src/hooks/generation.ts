@@ -41,6 +41,15 @@ export function useGeneration(
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
+  // The notice of a deferred request announces an outcome, and is obsolete once that arrives.
+  useEffect(
+    () =>
+      getGenerationTracker(scope).lateOutcome.subscribe(() =>
+        setFailure((current) => (current?.status === 'deferred' ? null : current)),
+      ),
+    [scope],
+  );
+
   function cancel(): void {
     controllerRef.current?.abort();
     controllerRef.current = null;

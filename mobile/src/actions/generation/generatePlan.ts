@@ -28,14 +28,16 @@ export async function generatePlan(
   input: GenerationInput,
   signal: AbortSignal,
 ): Promise<GenerationOutcome | null> {
-  // A retry after the result of a timed-out request has arrived must not use quota again.
-  const draft = await scope.database.read((executor) => findGeneratedDraft(executor, input));
+  // One transaction, so a late result cannot be stored between the lookup and the insert.
+  const { draft, requestId } = await scope.database.write(async (executor) => {
+    // A retry after the result of a timed-out request has arrived must not use quota again.
+    const existingDraft = await findGeneratedDraft(executor, input);
+    if (existingDraft) return { draft: existingDraft };
+    return { requestId: await storeRequest(executor, input, scope.services.clock.now()) };
+  });
   if (draft)
     return { status: 'stored', planId: draft.id, title: draft.title, isReplacement: false };
 
-  const requestId = await scope.database.write((executor) =>
-    storeRequest(executor, input, scope.services.clock.now()),
-  );
   const { deferralCount } = getGenerationTracker(scope);
   sendGenerationRequest(scope, requestId).catch(() => deferralCount.set(deferralCount.get() + 1));
   return signal.aborted ? null : waitForOutcome(scope, requestId, signal);

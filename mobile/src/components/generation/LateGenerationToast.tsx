@@ -2,12 +2,20 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useLateGenerationOutcome } from '../../hooks/generation';
 import { translate } from '../../locales';
+import { useGetTopRoute } from '../../navigation/useGetTopRoute';
 import { useToast } from '../ui';
 
 /** Reports the outcome of a generation that was cancelled, timed out or interrupted. */
 export function LateGenerationToast(): null {
   const navigation = useNavigation();
+  const getTopRoute = useGetTopRoute();
   const showToast = useToast();
+
+  function showPlan(planId: string): void {
+    const { name, params = {} } = getTopRoute() ?? {};
+    const isShown = name === 'PlanPreview' && 'planId' in params && params.planId === planId;
+    if (!isShown) navigation.dispatch(StackActions.push('PlanPreview', { planId }));
+  }
 
   useLateGenerationOutcome((outcome) => {
     if (outcome.status !== 'stored') {
@@ -18,9 +26,9 @@ export function LateGenerationToast(): null {
     const key = isReplacement ? 'generation.late.replacement' : 'generation.late.draft';
     const action = {
       label: translate('generation.late.view'),
-      onPress: () => navigation.dispatch(StackActions.push('PlanPreview', { planId })),
+      onPress: () => showPlan(planId),
     };
-    const isInSession = navigation.getState()?.routes.at(-1)?.name === 'Session';
+    const isInSession = getTopRoute()?.name === 'Session';
     showToast(translate(key, { title }), isInSession ? undefined : { action });
   });
 

@@ -144,14 +144,14 @@ it('adds a suggested room with one tap and plans for it', async () => {
 
 it('filters the saved plans by the typed text', async () => {
   const { device, scope, roomId } = await createGenerationDevice();
-  await createPlanFixture(scope, { roomId, title: 'Clear the sink' });
-  await createPlanFixture(scope, { roomId, title: 'Mop the floor' });
+  await createPlanFixture(scope, { roomId, title: 'Polish the samovar' });
+  await createPlanFixture(scope, { roomId, title: 'Feed the terrarium' });
   await renderApp(device);
 
-  await describeChore('the SINK is full');
+  await describeChore('the SAMOVAR is dull');
 
-  expect(await screen.findByRole('button', { name: 'Start Clear the sink' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Start Mop the floor' })).toBeNull();
+  expect(await screen.findByRole('button', { name: 'Start Polish the samovar' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start Feed the terrarium' })).toBeNull();
 });
 
 describe('a slow generation', () => {
@@ -203,6 +203,16 @@ describe('a slow generation', () => {
 
     expect(await screen.findByText(LATE_DRAFT_MESSAGE)).toBeOnTheScreen();
     expect(await listPlans()).toHaveLength(1);
+  });
+
+  it('removes the timeout notice when the draft arrives', async () => {
+    const { endpoint } = await startSlowGeneration();
+    await advanceTimers(30_000);
+
+    endpoint.resume();
+
+    await screen.findByText(LATE_DRAFT_MESSAGE);
+    expect(screen.queryByText(/taking too long/)).toBeNull();
   });
 
   it('waits through a 409 after a kill, and ends in one draft', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Companion } from '../../components/companion';
@@ -34,6 +34,15 @@ export function RegeneratePlanScreen({
   }
 
   const plan = planQuery.data;
+  const [initialUpdatedAt, setInitialUpdatedAt] = useState<number>();
+  if (plan && initialUpdatedAt === undefined) setInitialUpdatedAt(plan.updatedAt);
+  const hasLateResult = !!plan && !generation.isPending && plan.updatedAt !== initialUpdatedAt;
+
+  // After a timeout the steps can still be replaced, and a second press would use quota again.
+  useEffect(() => {
+    if (hasLateResult) navigation.popTo('PlanPreview', route.params);
+  }, [hasLateResult, navigation, route.params]);
+
   const room = roomsQuery.data?.find(({ id }) => id === plan?.roomId);
   if (!plan || !room) return <PlanFallbackScreen queries={[planQuery, roomsQuery]} />;
 
