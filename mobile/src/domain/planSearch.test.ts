@@ -42,3 +42,14 @@ it('falls back to the room’s starter plans when nothing matches', () => {
 it('lists only the saved plan when a starter plan has its title', () => {
   expect(searchTitles('hob stovetop', ['STOVETOP RESCUE'])).toEqual(['STOVETOP RESCUE']);
 });
+
+it('omits another room’s starter plan that only shares a word with this room’s plans', () => {
+  const titles = searchTitles('The stovetop is a disaster');
+
+  expect(titles[0]).toBe('Stovetop rescue');
+  expect(titles).not.toContain('Bathroom reset');
+});
+
+it('ranks first the starter plan of a room that the text names', () => {
+  expect(searchTitles('The bathroom is a disaster')[0]).toBe('Bathroom reset');
+});

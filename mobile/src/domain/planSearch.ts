@@ -31,6 +31,28 @@ function scoreMatch({ title, keywords }: PlanCandidate, words: string[]): number
   return matchedWords.length + matchedWords.filter((word) => terms.includes(word)).length;
 }
 
+/**
+ * Returns the plans of other rooms that may be results. A starter plan must match a word that no
+ * plan of the selected room does, because a keyword such as "disaster" occurs in every room.
+ */
+function listOtherRoomCandidates(
+  candidates: PlanCandidate[],
+  roomId: string,
+  words: string[],
+): PlanCandidate[] {
+  const unmatchedWords = words.filter(
+    (word) =>
+      !candidates.some(
+        (candidate) => candidate.room.id === roomId && scoreMatch(candidate, [word]) > 0,
+      ),
+  );
+  return candidates.filter(
+    (candidate) =>
+      candidate.room.id !== roomId &&
+      (candidate.starterId === null || scoreMatch(candidate, unmatchedWords) > 0),
+  );
+}
+
 /** Removes starter plans that have the title of a saved plan, as their rows would look alike. */
 function removeShadowedStarters(candidates: PlanCandidate[]): PlanCandidate[] {
   const savedTitles = new Set(
@@ -61,7 +83,7 @@ export function searchPlans(
     return [...savedPlans, ...starters].slice(0, MAX_RESULT_COUNT);
   }
 
-  const matches = [...roomCandidates, ...candidates.filter(({ room }) => room.id !== roomId)]
+  const matches = [...roomCandidates, ...listOtherRoomCandidates(candidates, roomId, words)]
     .map((candidate) => ({ candidate, score: scoreMatch(candidate, words) }))
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score)
