@@ -25,7 +25,7 @@ export function RoomPicker({ rooms, roomId, error, onChange }: RoomPickerProps):
   return (
     <View style={styles.picker}>
       <SectionHeader title={translate('generation.room')} />
-      {error && (
+      {error !== null && (
         <Text role="alert" variant="secondary" tone="error">
           {error}
         </Text>

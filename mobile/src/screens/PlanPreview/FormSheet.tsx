@@ -47,7 +47,7 @@ export function FormSheet({
       {...sheetProps}
       footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      {failureMessage && <Notice message={failureMessage} />}
+      {failureMessage !== null && <Notice message={failureMessage} />}
       {children(shouldShowErrors)}
     </Sheet>
   );
