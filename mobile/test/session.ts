@@ -40,11 +40,3 @@ export async function finishSessionWithoutPhoto() {
   await pressButton('Skip the photo');
   await screen.findByText('You did it');
 }
-
-/** Goes from a session's last step to its celebration. */
-export async function finishWithoutPhoto() {
-  await pressSessionButton('Finish');
-  await findAfterSessionEnd('All done. Want a photo?');
-  await pressButton('Skip the photo');
-  await screen.findByText('You did it');
-}

@@ -7,7 +7,7 @@ import {
   startSessionFixture,
 } from '../factories';
 import { renderApp } from '../renderApp';
-import { finishWithoutPhoto, pressSessionButton } from '../session';
+import { finishSessionWithoutPhoto, pressSessionButton } from '../session';
 import { createSignedInDevice } from '../TestDevice';
 
 it('check 4: two of five steps take the house from state 5 to state 3', async () => {
@@ -32,7 +32,7 @@ it('check 6: two sessions in the week after a counted week make a streak of 2', 
   await startSessionFixture(scope, planId);
   await renderApp(device);
 
-  await finishWithoutPhoto();
+  await finishSessionWithoutPhoto();
 
   expect(await screen.findByText('2 weeks in a row')).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ it('check 7: a session after a missed week resets the streak and keeps the best'
   await startSessionFixture(scope, planId);
   await renderApp(device);
 
-  await finishWithoutPhoto();
+  await finishSessionWithoutPhoto();
 
   expect(await screen.findByText('Week 1 of your streak')).toBeOnTheScreen();
   expect(screen.getByText('Best: 2 weeks')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import {
   startSessionFixture,
 } from '../../../test/factories';
 import { fillField, openTab, pressButton, renderApp } from '../../../test/renderApp';
-import { finishSessionWithoutPhoto, finishWithoutPhoto } from '../../../test/session';
+import { finishSessionWithoutPhoto } from '../../../test/session';
 import { createSignedInDevice, type TestDevice } from '../../../test/TestDevice';
 import { toLocalTime } from '../../domain/localTime';
 

@@ -7,7 +7,7 @@ import {
   startSessionFixture,
 } from '../../../test/factories';
 import { openTab, pressButton, renderApp } from '../../../test/renderApp';
-import { finishSessionWithoutPhoto, finishWithoutPhoto } from '../../../test/session';
+import { finishSessionWithoutPhoto } from '../../../test/session';
 import { createSignedInDevice } from '../../../test/TestDevice';
 
 /** A first clean in a room older than 14 days earns two letters. */
