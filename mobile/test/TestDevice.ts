@@ -12,6 +12,7 @@ import { createAccountFixture } from './factories';
 import { createFakeAppleSignIn } from './fakes/appleSignIn';
 import { FakeAudio, FakeVideoLoop } from './fakes/FakeAudio';
 import { FakeBillingService } from './fakes/FakeBillingService';
+import { FakeFileSystem } from './fakes/FakeFileSystem';
 import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeServer } from './fakes/FakeServer';
 import { FakeSockets } from './fakes/FakeSockets';
@@ -42,6 +43,7 @@ export class TestDevice {
   readonly isOnline = createObservable(true);
   readonly isForeground = createObservable(true);
   readonly audio = new FakeAudio();
+  readonly files = new FakeFileSystem();
   readonly notifications = new FakeNotifications();
   readonly photos = new FakePhotoServices();
   readonly sockets = new FakeSockets();
@@ -74,6 +76,7 @@ export class TestDevice {
       systemSettings: { open: jest.fn(async () => {}) },
       timePicker: { Picker: FakeTimePicker, uses24HourClock: jest.fn(() => true) },
       ...this.photos.services,
+      getFileDirectory: (kind, accountId) => this.files.getDirectory(kind, accountId),
       secureStorage: createMemoryStorage(),
       settingsStorage: createMemoryStorage(this.disk),
       sqlite: createMemorySqliteDriver(this.disk),

@@ -18,7 +18,7 @@ export async function createPhotoDevice() {
     roomId,
     endpoint: new FakePhotoEndpoint(server),
     picker: device.photos.services.photoPicker,
-    listFiles: () => device.photos.listContents(scope.accountId),
+    listFiles: () => device.files.listContents('photos', scope.accountId),
     countUploads: () => scope.database.read(countPendingUploads),
     readPhotos: (sessionId: string) =>
       scope.database.read((executor) => findSessionPhotos(executor, sessionId)),

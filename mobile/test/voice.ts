@@ -18,8 +18,6 @@ export function serveClips({ server }: TestDevice, contentType = 'audio/wav') {
 }
 
 /** Returns the text of the clip that is playing. */
-export function findSpokenText({ audio, photos }: TestDevice) {
-  const [directoryName = '', fileName = ''] =
-    audio.findPlayer('clip')?.source.split('/').slice(-2) ?? [];
-  return photos.directories.get(directoryName)?.get(fileName);
+export function findSpokenText({ audio, files }: TestDevice) {
+  return files.findContent(audio.findPlayer('clip')?.source ?? '');
 }

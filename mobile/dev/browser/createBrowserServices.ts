@@ -8,7 +8,7 @@ import { browserSharing } from './browserSharing';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { BrowserVideoLoop } from './BrowserVideoLoop';
 import { fakeAppleSignIn } from './fakeAppleSignIn';
-import { getBrowserPhotoDirectory } from './photoDirectory';
+import { getBrowserFileDirectory } from './fileDirectory';
 
 /** Stand-ins for the native modules that the browser preview lacks. */
 export function createBrowserServices({ lifecycle, timePicker }: Services): Partial<Services> {
@@ -19,7 +19,7 @@ export function createBrowserServices({ lifecycle, timePicker }: Services): Part
     sharing: browserSharing,
     systemSettings: { open: () => Promise.resolve(alert('A phone opens its settings here.')) },
     timePicker: { ...timePicker, Picker: BrowserTimePicker },
-    getPhotoDirectory: getBrowserPhotoDirectory,
+    getFileDirectory: getBrowserFileDirectory,
     VideoLoop: BrowserVideoLoop,
     secureStorage: AsyncStorage,
     SheetTextInput: TextInput,

@@ -8,7 +8,6 @@ import { deletePurchaser, loadPurchase } from '../db/purchase';
 import type { Account } from '../domain/account';
 import { createObservable } from '../services/observable';
 import type { Services } from '../services/types';
-import { getVoiceDirectory } from './sound/clipCache';
 
 export interface AccountHandle {
   scope: AccountScope;
@@ -59,8 +58,8 @@ export async function openAccount(
 /** Removes everything that a closed account has on this device. */
 export async function eraseAccountData(scope: AccountScope): Promise<void> {
   await scope.services.sqlite.deleteDatabase(getDatabaseFileName(scope.accountId));
-  await scope.services.getPhotoDirectory(scope.accountId).erase();
-  await getVoiceDirectory(scope).erase();
+  await scope.services.getFileDirectory('photos', scope.accountId).erase();
+  await scope.services.getFileDirectory('voice', scope.accountId).erase();
   await scope.accountCache.erase();
   await scope.preferences.erase();
   await scope.purchase.erase();

@@ -10,9 +10,9 @@ import { systemClock } from './clock';
 import { setNativeColorScheme } from './colorScheme';
 import { expoAudio } from './expoAudio';
 import { expoNotificationDriver } from './expoNotifications';
+import { getExpoFileDirectory } from './fileDirectory';
 import { createAppLifecycle } from './lifecycle';
 import { createNetworkMonitor } from './network';
-import { getExpoPhotoDirectory } from './photoDirectory';
 import { expoPhotoPicker } from './photoPicker';
 import { createReminderService } from './reminders';
 import { resizeImage } from './resizeImage';
@@ -43,7 +43,7 @@ export function createDeviceServices(apiUrl: string): Services {
     network: createNetworkMonitor(),
     photoPicker: expoPhotoPicker,
     resizeImage,
-    getPhotoDirectory: getExpoPhotoDirectory,
+    getFileDirectory: getExpoFileDirectory,
     reminders: createReminderService(expoNotificationDriver, lifecycle),
     sharing: expoSharing,
     systemSettings: expoSystemSettings,

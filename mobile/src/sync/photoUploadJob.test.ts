@@ -123,7 +123,7 @@ it('does not repeat an upload that the server refused', async () => {
 
 it('uploads a photo that is queued behind a failing one', async () => {
   const { device, scope, sessionId, endpoint } = await createQueuedUpload();
-  device.photos.directories.clear();
+  device.files.directories.clear();
   await pickPhoto(scope, { sessionId, slot: 'before' }, 'library');
 
   await photoUploadJob.run(scope);

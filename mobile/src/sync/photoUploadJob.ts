@@ -69,7 +69,7 @@ async function sendChange(scope: AccountScope, upload: PendingUpload): Promise<s
     return null;
   }
   const fileName = getPhotoFileName(upload.fileId, 'full');
-  const file = await getPhotoDirectory(scope).findUploadPart(fileName);
+  const file = await getPhotoDirectory(scope).findUploadPart(fileName, 'image/jpeg');
   if (file === null) throw new Error(`Photo file ${fileName} does not exist`);
   return uploadPhoto(scope.api, upload, { file, roomId: upload.roomId });
 }

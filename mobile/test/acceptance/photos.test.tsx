@@ -111,7 +111,7 @@ it('keeps the completion and the photo when the app is killed behind the camera'
 it('shows and uploads a photo after the document directory moves', async () => {
   const { device, scope, address, endpoint } = await createHistoryDevice();
   await pickPhoto(scope, address, 'camera');
-  device.photos.documentUri = 'file:///container-2';
+  device.files.documentUri = 'file:///container-2';
   await renderApp(device);
 
   await openSessionDetail();

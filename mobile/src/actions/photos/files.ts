@@ -5,7 +5,7 @@ import { downloadPhoto } from '../../api/photos';
 import { listReferencedFileIds, markPhotoDownloaded, type Photo } from '../../db/photos';
 import type { StagedPhoto } from '../../db/stagedPhotos';
 import { getPhotoFileName, getPhotoFileNames, type PhotoSize } from '../../domain/photo';
-import type { PhotoDirectory } from '../../services/photoDirectory';
+import type { FileDirectory } from '../../services/fileDirectory';
 
 interface DirectoryState {
   /** Keeps the cleanup from deleting a file whose row is about to be committed. */
@@ -25,15 +25,15 @@ function getDirectoryState(scope: AccountScope): DirectoryState {
   return state;
 }
 
-export function getPhotoDirectory({ services, accountId }: AccountScope): PhotoDirectory {
-  return services.getPhotoDirectory(accountId);
+export function getPhotoDirectory({ services, accountId }: AccountScope): FileDirectory {
+  return services.getFileDirectory('photos', accountId);
 }
 
 /** Runs `operation`, which writes the files of `fileId`, then deletes them if no row uses them. */
 export async function writePhotoFiles(
   scope: AccountScope,
   fileId: string,
-  operation: (directory: PhotoDirectory) => Promise<void>,
+  operation: (directory: FileDirectory) => Promise<void>,
 ): Promise<void> {
   const state = getDirectoryState(scope);
   try {

@@ -45,7 +45,7 @@ describe('local files', () => {
 
     await eraseAccountData(scope);
 
-    expect(device.photos.directories.size).toBe(0);
+    expect(device.files.directories.size).toBe(0);
   });
 });
 

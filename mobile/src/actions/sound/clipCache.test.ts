@@ -56,7 +56,7 @@ it('evicts the oldest clips above maxBytes', async () => {
     device.advanceTime(1);
   }
 
-  expect(device.photos.listContents(`${scope.accountId}-voice`)).toEqual(['Soak', 'Dust']);
+  expect(device.files.listContents('voice', scope.accountId)).toEqual(['Soak', 'Dust']);
 });
 
 it('is erased with the account', async () => {

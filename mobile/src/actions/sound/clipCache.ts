@@ -3,7 +3,6 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import type { AccountScope } from '../../accountScope';
 import { downloadVoiceClip, type VoiceClip } from '../../api/voice';
-import type { PhotoDirectory } from '../../services/photoDirectory';
 
 const MAX_CACHE_BYTES = 100_000_000;
 
@@ -22,10 +21,6 @@ interface ClipFile {
   byteCount: number;
 }
 
-export function getVoiceDirectory({ services, accountId }: AccountScope): PhotoDirectory {
-  return services.getPhotoDirectory(`${accountId}-voice`);
-}
-
 function hashText(text: string): Promise<string> {
   return digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
 }
@@ -36,7 +31,7 @@ function parseFileName(fileName: string): ClipFile {
 }
 
 export function createClipCache(scope: AccountScope, maxBytes = MAX_CACHE_BYTES): ClipCache {
-  const directory = getVoiceDirectory(scope);
+  const directory = scope.services.getFileDirectory('voice', scope.accountId);
   const pendingLoads = new Map<string, Promise<string>>();
   const writeMutex = new Mutex();
 

@@ -1,10 +1,10 @@
-import type { PhotoDirectory } from '../../src/services/photoDirectory';
+import type { FileDirectory, FileKind } from '../../src/services/fileDirectory';
 
 const objectUrls = new Map<string, string>();
 
 /** Keeps the files in the origin private file system, so they survive a reload. */
-export function getBrowserPhotoDirectory(accountId: string): PhotoDirectory {
-  const directoryName = `photos-${accountId}`;
+export function getBrowserFileDirectory(kind: FileKind, accountId: string): FileDirectory {
+  const directoryName = `${kind}-${accountId}`;
 
   async function getHandle(): Promise<FileSystemDirectoryHandle> {
     const root = await navigator.storage.getDirectory();

@@ -1,22 +1,25 @@
 /* eslint-disable @typescript-eslint/require-await -- async turns synchronous native errors into rejections */
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** The photo files of one account, addressed by file name. */
-export interface PhotoDirectory {
+export type FileKind = 'photos' | 'voice';
+
+/** One account's files of one kind, addressed by file name. */
+export interface FileDirectory {
   /** Takes ownership of the temporary file at `sourceUri`. */
   importFile: (fileName: string, sourceUri: string) => Promise<void>;
   writeFile: (fileName: string, content: ArrayBuffer) => Promise<void>;
   /** Null if the file does not exist. The URI is valid until the app exits. */
   findUri: (fileName: string) => Promise<string | null>;
   /** Returns the file as a `FormData` value, or null if it does not exist. */
-  findUploadPart: (fileName: string) => Promise<Blob | null>;
+  findUploadPart: (fileName: string, mimeType: string) => Promise<Blob | null>;
   listFileNames: () => Promise<string[]>;
   deleteFile: (fileName: string) => Promise<void>;
   erase: () => Promise<void>;
 }
 
-export function getExpoPhotoDirectory(accountId: string): PhotoDirectory {
-  const directory = new Directory(Paths.document, 'photos', accountId);
+export function getExpoFileDirectory(kind: FileKind, accountId: string): FileDirectory {
+  // Voice clips can be downloaded again, and iOS copies the document directory to iCloud backups.
+  const directory = new Directory(kind === 'voice' ? Paths.cache : Paths.document, kind, accountId);
 
   async function moveIntoDirectory(fileName: string, source: File): Promise<void> {
     directory.create({ intermediates: true, idempotent: true });
@@ -37,10 +40,10 @@ export function getExpoPhotoDirectory(accountId: string): PhotoDirectory {
       await moveIntoDirectory(fileName, temporaryFile);
     },
     findUri,
-    async findUploadPart(fileName) {
+    async findUploadPart(fileName, mimeType) {
       const uri = await findUri(fileName);
       // React Native's FormData streams a part of this shape from disk.
-      return uri === null ? null : ({ uri, name: fileName, type: 'image/jpeg' } as unknown as Blob);
+      return uri === null ? null : ({ uri, name: fileName, type: mimeType } as unknown as Blob);
     },
     listFileNames: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
     deleteFile: async (fileName) => new File(directory, fileName).delete(),
