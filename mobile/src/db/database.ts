@@ -7,6 +7,8 @@ import type { SqliteConnection } from '../services/sqlite';
 import { applyMigrations, MIGRATIONS } from './migrate';
 import { runInTransaction } from './transaction';
 
+const THROTTLE_INTERVAL_MS = 500;
+
 export type Executor = SqliteRemoteDatabase;
 
 type Operation<Result> = (executor: Executor) => Promise<Result>;
@@ -16,6 +18,8 @@ export interface Database {
   read: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Runs `operation` in a transaction. */
   write: <Result>(operation: Operation<Result>) => Promise<Result>;
+  /** Like `write`, but a series of these calls listeners at most every 500 ms. */
+  writeThrottled: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Calls `listener` after each transaction that changed a row. */
   subscribe: (listener: () => void) => Unsubscribe;
   close: () => Promise<void>;
@@ -38,16 +42,44 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
 
+  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function cancelThrottleTimer(): void {
+    clearTimeout(throttleTimer);
+    throttleTimer = undefined;
+  }
+
+  async function publishChanges(): Promise<void> {
+    cancelThrottleTimer();
+    totalChanges.set(await getTotalChanges(connection));
+  }
+
   return {
     read: (operation) => mutex.runExclusive(() => operation(executor)),
     write: (operation) =>
       mutex.runExclusive(async () => {
         const result = await runInTransaction(connection, () => operation(executor));
-        totalChanges.set(await getTotalChanges(connection));
+        await publishChanges();
+        return result;
+      }),
+    writeThrottled: (operation) =>
+      mutex.runExclusive(async () => {
+        const result = await runInTransaction(connection, () => operation(executor));
+        throttleTimer ??= setTimeout(
+          () =>
+            void mutex.runExclusive(async () => {
+              if (throttleTimer !== undefined) await publishChanges();
+            }),
+          THROTTLE_INTERVAL_MS,
+        );
         return result;
       }),
     subscribe: totalChanges.subscribe,
-    close: () => mutex.runExclusive(() => connection.close()),
+    close: () =>
+      mutex.runExclusive(() => {
+        cancelThrottleTimer();
+        return connection.close();
+      }),
   };
 }
 

@@ -74,10 +74,14 @@ export async function applyPulledRecords<Kind extends RecordKind>(
   const hasRoom =
     'roomId' in table ? sql`value ->> 'roomId' in (select id from ${rooms})` : sql`true`;
 
-  // One JSON parameter keeps a page's row handling in SQLite, off the JavaScript thread.
+  // One JSON parameter keeps a page's row handling in SQLite, off the JavaScript thread, and
+  // jsonb parses each record once for all of its columns.
   const storedIds = await executor.values<[string]>(sql`
+    with pulled as materialized (
+      select jsonb(value) as value from json_each(${JSON.stringify(records)})
+    )
     insert into ${table} (${joinColumns((_, name) => name)})
-    select ${joinColumns((key) => `value ->> '${key}'`)} from json_each(${JSON.stringify(records)})
+    select ${joinColumns((key) => `value ->> '${key}'`)} from pulled
     where ${hasRoom} and not exists ${deletedIds}
     on conflict (id) do update set ${joinColumns((_, name) => `${name} = excluded.${name}`)}
     where excluded.updated_at >= ${table.updatedAt}

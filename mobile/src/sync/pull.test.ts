@@ -73,6 +73,9 @@ describe('records', () => {
 });
 
 describe('restore', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it('stays in progress at its cursor when the connection drops between pages', async () => {
     const { scope, server } = await createSignedInDevice();
     await scope.database.write(beginRestore);
@@ -87,6 +90,35 @@ describe('restore', () => {
       isRestoring: true,
       cursor: 500,
     });
+  });
+
+  it('notifies listeners once for pages that arrive in quick succession', async () => {
+    const { scope, server } = await createSignedInDevice();
+    server.setHandler('GET /sync', ({ params }) => {
+      const cursor = Number(params.cursor) + 1;
+      return { status: 200, data: createPullPage({ cursor, hasMore: cursor < 5 }) };
+    });
+    const listener = jest.fn();
+    scope.database.subscribe(listener);
+
+    await pullAllPages(scope);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('notifies listeners of a page after which the connection drops', async () => {
+    const { scope, server } = await createSignedInDevice();
+    const listener = jest.fn();
+    scope.database.subscribe(listener);
+    server.setHandler('GET /sync', () => {
+      server.isReachable = false;
+      return { status: 200, data: createPullPage({ cursor: 1, hasMore: true }) };
+    });
+    await pullAllPages(scope).catch(() => undefined);
+
+    await jest.runAllTimersAsync();
+
+    expect(listener).toHaveBeenCalledTimes(1);
   });
 
   it('does not begin on a device that has synced before', async () => {

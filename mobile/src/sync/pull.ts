@@ -14,7 +14,9 @@ export async function pullAllPages(scope: AccountScope): Promise<void> {
   for (let hasMore = true; hasMore;) {
     const { cursor } = await scope.database.read(getSyncState);
     const page = await pullChanges(scope.api, cursor);
-    hasMore = await scope.database.write(async (executor) => {
+    // Refreshing every screen and job after each page would take longer than the pages do.
+    const write = page.hasMore ? scope.database.writeThrottled : scope.database.write;
+    hasMore = await write(async (executor) => {
       // A page after another epoch's cursor starts at an arbitrary revision.
       if ((await adoptEpoch(executor, page.syncEpoch)) && cursor > 0) return true;
       await applyPage(executor, page);

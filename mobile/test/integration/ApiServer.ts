@@ -1,4 +1,3 @@
-import { AxiosError, type AxiosAdapter } from 'axios';
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
@@ -6,6 +5,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
+import { AxiosError, type AxiosAdapter } from 'axios';
 
 const DATABASE_NAME = 'tidytuft_integration';
 const BACKEND_DIRECTORY = join(__dirname, '../../../backend');

@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
 
 import { deletePlan, updatePlan } from '../../src/actions/plans';
 import { deleteRoom, updateRoom } from '../../src/actions/rooms';

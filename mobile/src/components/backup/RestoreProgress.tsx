@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { joinFacts } from '../../locales/format';
 import { translate } from '../../locales';
+import { joinFacts } from '../../locales/format';
 import { radii, spacing, useTheme } from '../../theme';
 import { ProgressTrack, Text } from '../ui';
 

@@ -10,6 +10,7 @@ export const backup = {
   backUpNow: 'Back up now',
 
   refused: { one: '1 item couldn’t be backed up', other: '%{count} items couldn’t be backed up' },
+  refusedTitle: 'Not backed up',
   refusedHint: 'Still safe on this phone',
   refusedMore: 'And %{count} more',
   refusalReasons: { invalid: 'our server didn’t accept it', limit: 'your backup is full' },

@@ -26,7 +26,6 @@ export function RefusedRecordsRow({ records }: RefusedRecordsRowProps): ReactEle
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (records.length === 0) return null;
 
-  const title = translate('backup.refused', { count: records.length });
   const lines = records.slice(0, MAX_LISTED_COUNT).map(describeRecord);
   const unlistedCount = records.length - lines.length;
   if (unlistedCount > 0) lines.push(translate('backup.refusedMore', { count: unlistedCount }));
@@ -34,7 +33,7 @@ export function RefusedRecordsRow({ records }: RefusedRecordsRowProps): ReactEle
   return (
     <>
       <ListRow
-        title={title}
+        title={translate('backup.refused', { count: records.length })}
         subtitle={translate('backup.refusedHint')}
         icon="cloud-offline-outline"
         hasChevron
@@ -44,7 +43,7 @@ export function RefusedRecordsRow({ records }: RefusedRecordsRowProps): ReactEle
       <ConfirmSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title={title}
+        title={translate('backup.refusedTitle')}
         message={lines.join('\n\n')}
         confirmLabel={translate('backup.retry')}
         onConfirm={() => {
