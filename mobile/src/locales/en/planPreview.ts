@@ -9,9 +9,6 @@ export const planPreview = {
   stepLimit: 'A plan holds up to %{max} steps. Delete one to make room.',
   saveToRoom: 'Save to %{roomName}',
   savedToRoom: 'Saved to %{roomName}',
-  deleteTitle: 'Delete “%{title}”?',
-  deleteMessage: 'Past sessions stay in the room’s history.',
-  deleteConfirm: 'Delete plan',
   missingTitle: 'This plan was deleted',
   missingAction: 'Go back',
   step: {

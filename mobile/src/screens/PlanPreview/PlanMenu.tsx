@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ActionSheet, ConfirmSheet, IconButton, type ActionSheetItem } from '../../components/ui';
-import { useErrorToast } from '../../components/useErrorToast';
+import { DeleteSheet } from '../../components/DeleteSheet';
+import { ActionSheet, IconButton, type ActionSheetItem } from '../../components/ui';
 import type { Plan } from '../../db/plans';
 import { useDeletePlan } from '../../hooks/plans';
 import { useSheetState } from '../../hooks/useSheetState';
@@ -14,7 +14,6 @@ type PlanMenuProps = { plan: Plan };
 export function PlanMenu({ plan }: PlanMenuProps): ReactElement {
   const navigation = useNavigation();
   const deletePlan = useDeletePlan();
-  const runWithErrorToast = useErrorToast();
   const menu = useSheetState();
   const deleteSheet = useSheetState();
   const reportSheet = useSheetState();
@@ -33,18 +32,15 @@ export function PlanMenu({ plan }: PlanMenuProps): ReactElement {
     ...(plan.origin === 'generated' ? [reportAction] : []),
     {
       icon: 'trash-outline',
-      label: translate('common.delete'),
+      label: translate('roomDetail.deletePlan'),
       isDestructive: true,
       onPress: deleteSheet.open,
     },
   ];
 
-  function confirmDeletion(): Promise<void> {
-    return runWithErrorToast(async () => {
-      await deletePlan(plan.id);
-      deleteSheet.close();
-      navigation.goBack();
-    });
+  async function deleteAndLeave(): Promise<void> {
+    await deletePlan(plan.id);
+    navigation.goBack();
   }
 
   return (
@@ -55,14 +51,12 @@ export function PlanMenu({ plan }: PlanMenuProps): ReactElement {
         onPress={menu.open}
       />
       <ActionSheet isOpen={menu.isOpen} onClose={menu.close} title={plan.title} actions={actions} />
-      <ConfirmSheet
+      <DeleteSheet
         isOpen={deleteSheet.isOpen}
         onClose={deleteSheet.close}
-        title={translate('planPreview.deleteTitle', { title: plan.title })}
-        message={translate('planPreview.deleteMessage')}
-        confirmLabel={translate('planPreview.deleteConfirm')}
-        onConfirm={confirmDeletion}
-        isDestructive
+        name={plan.title}
+        message={translate('roomDetail.deletePlanMessage')}
+        onDelete={deleteAndLeave}
       />
       <ReportSheet
         key={reportSheet.key}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { DeleteSheet } from '../../components/DeleteSheet';
 import { RowActions } from '../../components/RowActions';
 import { useSessionLauncher } from '../../components/session/SessionLauncherProvider';
 import { ActionSheet, ListRow } from '../../components/ui';
@@ -9,7 +10,6 @@ import { isRecurrenceDays } from '../../domain/recurrence';
 import { useDeletePlan } from '../../hooks/plans';
 import { translate } from '../../locales';
 import { formatStepSummary, joinFacts } from '../../locales/format';
-import { DeleteSheet } from './DeleteSheet';
 
 type PlanRowProps = { plan: PlanSummary };
 

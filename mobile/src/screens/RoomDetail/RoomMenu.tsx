@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { DeleteSheet } from '../../components/DeleteSheet';
 import { RoomSheet } from '../../components/rooms/RoomSheet';
 import { ActionSheet, IconButton } from '../../components/ui';
 import type { Room } from '../../db/rooms';
 import { useDeleteRoom } from '../../hooks/rooms';
 import { translate } from '../../locales';
-import { DeleteSheet } from './DeleteSheet';
 
 type RoomMenuProps = { room: Room };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet, useToast } from '../../components/ui';
-import { useErrorToast } from '../../components/useErrorToast';
-import { translate } from '../../locales';
+import { translate } from '../locales';
+import { ConfirmSheet, useToast } from './ui';
+import { useErrorToast } from './useErrorToast';
 
 type DeleteSheetProps = {
   isOpen: boolean;
