@@ -5,7 +5,9 @@ from common.log_formatter import RedactingFormatter
 
 def format_record(message, error=None):
     exc_info = error and (type(error), error, error.__traceback__)
-    return RedactingFormatter().format(logging.makeLogRecord({"msg": message, "exc_info": exc_info}))
+    return RedactingFormatter().format(
+        logging.makeLogRecord({"msg": message, "exc_info": exc_info})
+    )
 
 
 def create_chained_error(text):

@@ -7,6 +7,7 @@ from PIL import Image
 from dev.history.records import build_history
 from dev.history.seed import seed_history
 from photos.services import delete_room
+from sync.limits import MAX_PAGE_SIZE
 from sync.models import SyncedRecord
 from sync.pull import pull_changes
 
@@ -66,7 +67,7 @@ def test_history_is_deterministic():
 def test_pull_returns_every_kind_of_record(user):
     seed_history(user=user, today=TODAY)
 
-    records = pull_changes(user=user, cursor=0)["records"]
+    records = pull_changes(user=user, cursor=0, page_size=MAX_PAGE_SIZE)["records"]
 
     assert {kind: len(kind_records) for kind, kind_records in records.items()} == {
         "room": 5,
@@ -81,7 +82,7 @@ def test_pull_returns_every_kind_of_record(user):
 
 def test_seeded_photo_downloads_as_a_jpeg(user, authenticated_client):
     seed_history(user=user, today=TODAY)
-    photo = pull_changes(user=user, cursor=0)["records"]["photo"][0]
+    photo = pull_changes(user=user, cursor=0, page_size=MAX_PAGE_SIZE)["records"]["photo"][0]
 
     response = authenticated_client.get(f"/sessions/{photo['sessionId']}/photos/{photo['slot']}")
 

@@ -1,9 +1,10 @@
 import threading
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
-from django.db import connection
+from django.db import OperationalError, connection
 
 from common.errors import ApiError, ErrorCode
 from plan_generation.models import Generation
@@ -73,6 +74,14 @@ def test_unexpected_exception_releases_the_reservation(user):
         run_generation(user, lambda: 1 / 0)
 
     assert not Generation.objects.exists()
+
+
+def test_database_outage_at_the_confirmation_costs_no_quota(authenticated_client):
+    with patch("plan_generation.quota._confirm_quota", side_effect=OperationalError):
+        response = request_plan(authenticated_client)
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert get_used_count(authenticated_client) == 0
 
 
 def test_reservation_of_a_dead_process_expires(time_machine):

@@ -89,7 +89,9 @@ class ProductionStack:
         self._wait_for_port(self._redis_port, self.redis_process)
 
     def reset_replies(self):
-        self.model.replies = [build_completion(build_output())]
+        # Each endpoint drops the keys that it does not know, so one output serves both.
+        output = build_output(substeps=["Pick up a cloth", "Wipe one shelf"])
+        self.model.replies = [build_completion(output)]
         self.speech.replies = [Reply(b"RIFF audio", content_type="audio/wav")]
         for server in (self.model, self.speech):
             server.requests.clear()

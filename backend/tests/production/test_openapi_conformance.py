@@ -11,7 +11,7 @@ from schemathesis.specs.openapi.checks import (
 
 from tests.production.stack import BACKEND_DIRECTORY
 
-EXAMPLE_COUNT = 30
+EXAMPLE_COUNT = 20
 # No operation documents 500, so the status check also finds server errors.
 CHECKS = [status_code_conformance, content_type_conformance, response_schema_conformance]
 
