@@ -29,6 +29,8 @@ export interface Database {
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   try {
     await connection.execute('PRAGMA journal_mode = WAL');
+    // With the default 2 MB cache and temporary files, a bulk write spills to storage.
+    await connection.execute('PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY');
     await applyMigrations(connection, MIGRATIONS);
   } catch (error) {
     await connection.close();

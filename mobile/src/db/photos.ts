@@ -10,6 +10,7 @@ export type SessionPhoto = Photo & { hasUploadFailed: boolean };
 export type SessionPhotos = Partial<Record<PhotoSlot, SessionPhoto>>;
 export type PendingUpload = typeof pendingUploads.$inferSelect & { roomId: string };
 
+// `crossJoin` fixes the join order in this file. SQLite would otherwise scan every session.
 const IS_UPLOADABLE = and(
   eq(sessions.id, pendingUploads.sessionId),
   eq(sessions.state, 'completed'),
@@ -66,9 +67,10 @@ export async function discardAbandonedPhotos(executor: Executor): Promise<void> 
   const addresses = await executor
     .select({ sessionId: pendingUploads.sessionId, slot: pendingUploads.slot })
     .from(pendingUploads)
-    .innerJoin(sessions, eq(sessions.id, pendingUploads.sessionId))
+    .crossJoin(sessions)
     .where(
       and(
+        eq(sessions.id, pendingUploads.sessionId),
         eq(sessions.state, 'abandoned'),
         notInArray(sessions.id, executor.select().from(remainderOffers)),
       ),
@@ -94,7 +96,7 @@ export async function listReferencedFileIds(executor: Executor): Promise<string[
 /** Counts the uploads and removals that the server lacks, including failed ones. */
 export async function countPendingUploads(executor: Executor): Promise<number> {
   const query = executor.select({ uploadCount: count() }).from(pendingUploads);
-  return (await query.innerJoin(sessions, IS_UPLOADABLE).get())?.uploadCount ?? 0;
+  return (await query.crossJoin(sessions).where(IS_UPLOADABLE).get())?.uploadCount ?? 0;
 }
 
 /** Queues every photo whose file is on this device, for a server restored from a backup. */
