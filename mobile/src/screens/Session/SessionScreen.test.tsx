@@ -13,7 +13,7 @@ import { pressButton, renderApp } from '../../../test/renderApp';
 import {
   createOpenSessionFixture,
   findAfterSessionEnd,
-  finishWithoutPhoto,
+  finishSessionWithoutPhoto,
   pressSessionButton,
 } from '../../../test/session';
 import { createSignedInDevice, type TestDeviceOptions } from '../../../test/TestDevice';
@@ -279,7 +279,7 @@ describe('celebration', () => {
   it('compares the room with its earlier state', async () => {
     await renderSession({ doneCount: 4 });
 
-    await finishWithoutPhoto();
+    await finishSessionWithoutPhoto();
 
     await screen.findByText('Week 1 of your streak');
     expect(await screen.findByRole('slider', { name: 'Before and after' })).toBeOnTheScreen();
@@ -292,7 +292,7 @@ describe('celebration', () => {
     await startSessionFixture(scope, planId);
     await renderApp(device);
 
-    await finishWithoutPhoto();
+    await finishSessionWithoutPhoto();
 
     await screen.findByText('Week 1 of your streak');
     expect(await screen.findByRole('img', { name: 'Kitchen, sparkling' })).toBeOnTheScreen();
@@ -300,7 +300,7 @@ describe('celebration', () => {
 
   it('leads to Home', async () => {
     await renderSession({ doneCount: 4 });
-    await finishWithoutPhoto();
+    await finishSessionWithoutPhoto();
     await screen.findByText('Week 1 of your streak');
 
     await pressButton('See my home');
