@@ -28,7 +28,7 @@ install_system_packages() {
   has_command espeak-ng || missing_packages+=(espeak-ng)
   has_command git || missing_packages+=(git)
   has_command psql || missing_packages+=(postgresql-client)
-  has_command redis-cli || missing_packages+=(redis-tools)
+  has_command redis-server || missing_packages+=(redis-server)
   python3 -c 'import ensurepip' &>/dev/null || missing_packages+=(python3-venv)
   ((${#missing_packages[@]} == 0)) || install_packages "${missing_packages[@]}"
 }
@@ -70,8 +70,7 @@ start_postgresql() {
 
 start_redis() {
   redis-cli ping &>/dev/null && return
-  has_command redis-server || install_packages redis-server
-  redis-cli ping &>/dev/null || redis-server --daemonize yes --bind 127.0.0.1 --save ''
+  redis-server --daemonize yes --bind 127.0.0.1 --save ''
   wait_until redis-cli ping
 }
 
