@@ -15,9 +15,12 @@ const DEV_API_PORT = 8000;
 
 /** Defaults to the computer that serves the bundle, which a phone on its network can reach. */
 function getApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+  if (apiUrl !== undefined) return apiUrl;
   const host =
     Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
-  return process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${DEV_API_PORT}`;
+  if (host === undefined) throw new Error('EXPO_PUBLIC_API_URL must be set outside Expo Go');
+  return `http://${host}:${DEV_API_PORT}`;
 }
 
 export function createDevServices(settings: DevSettings): Services {
