@@ -25,8 +25,11 @@ export type StackRoutes = {
   AfterPhoto: { sessionId: string };
   Celebration: { sessionId: string };
   SessionDetail: { sessionId: string };
-  /** `roomId` is the room in which the `planLimit` Paywall offers starter plans. */
-  Paywall: { reason: 'planLimit' | 'voice' | 'settings'; roomId?: string };
+  /** `roomId` is the room in which the Paywall offers starter plans. */
+  Paywall:
+    | { reason: 'planLimit'; roomId?: string }
+    | { reason: 'voice'; sessionId: string }
+    | { reason: 'settings' };
 };
 
 export type StackScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<

@@ -2,9 +2,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useIsPro } from '../../hooks/subscription';
+import type { StackRoutes } from '../../navigation/routes';
 
 /** Returns a function that opens the Paywall. `onSubscribed` runs on a return with Pro. */
-export function useVoicePaywall(onSubscribed: () => unknown): () => void {
+export function useVoicePaywall(
+  params: StackRoutes['Paywall'],
+  onSubscribed: () => unknown,
+): () => void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isPro = useIsPro();
@@ -21,6 +25,6 @@ export function useVoicePaywall(onSubscribed: () => unknown): () => void {
 
   return () => {
     isOpenRef.current = true;
-    navigation.navigate('Paywall', { reason: 'voice' });
+    navigation.navigate('Paywall', params);
   };
 }

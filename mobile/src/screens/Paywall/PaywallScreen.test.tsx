@@ -238,7 +238,7 @@ describe('Settings', () => {
     const { server } = await renderSettings();
 
     await userEvent.press(screen.getByRole('radio', { name: 'Voice' }));
-    await pressButton('Continue with ambient');
+    await pressButton('Stay on the free plan');
 
     expect(screen.getByRole('radio', { name: 'Ambient' })).toBeChecked();
     expect(server.account.audioDefault).toBe('ambient');

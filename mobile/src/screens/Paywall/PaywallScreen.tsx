@@ -15,26 +15,22 @@ import { formatPrice } from './formatPrice';
 import { ProBenefits } from './ProBenefits';
 import { ProductList } from './ProductList';
 import { PurchaseResultScreen } from './PurchaseResultScreen';
+import { useContinueFree } from './useContinueFree';
 
 export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>): ReactElement {
-  const { reason, roomId } = route.params;
   const hasStore = useServices().billing !== null;
   const isOnline = useIsOnline();
   const entitlement = useEntitlement();
   const productsQuery = useProducts();
   const { pendingOperation, outcome, purchase, restore } = useBilling();
   const [period, setPeriod] = useState<BillingPeriod>('monthly');
+  const continueFree = useContinueFree({ navigation, route });
 
   // Pro is provisional during an operation, and the server may still refuse it.
   if (entitlement !== null && pendingOperation === null) {
     return (
       <PurchaseResultScreen isPending={entitlement.isProvisional} onContinue={navigation.goBack} />
     );
-  }
-
-  function continueFree(): void {
-    if (reason !== 'planLimit') navigation.goBack();
-    else navigation.replace('StarterPlans', { roomId });
   }
 
   const blocker = !hasStore ? 'unavailable' : !isOnline ? 'offline' : null;
@@ -90,7 +86,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         )}
         <Button
           variant="secondary"
-          label={translate(`subscription.freeActions.${reason}`)}
+          label={translate(`subscription.freeActions.${route.params.reason}`)}
           onPress={continueFree}
         />
         <View>

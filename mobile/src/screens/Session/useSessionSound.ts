@@ -47,7 +47,7 @@ export function useSessionSound(session: Session): SessionSound {
     },
     [showToast, saveMode],
   );
-  const openPaywall = useVoicePaywall(() => saveMode('voice'));
+  const openPaywall = useVoicePaywall({ reason: 'voice', sessionId }, () => saveMode('voice'));
   const playback = useSessionPlayback({
     session,
     mode,

@@ -16,7 +16,7 @@ export function useAudioDefault(): AudioDefault {
   const { audioDefault } = useAccount();
   const updateAccountSettings = useUpdateAccountSettings();
   const runWithErrorToast = useErrorToast();
-  const openPaywall = useVoicePaywall(() =>
+  const openPaywall = useVoicePaywall({ reason: 'settings' }, () =>
     runWithErrorToast(() => updateAccountSettings({ audioDefault: 'voice' })),
   );
 
