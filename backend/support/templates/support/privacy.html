@@ -22,7 +22,7 @@
   <dt>To our AI model server</dt>
   <dd>The chore you typed and the room’s name, when you ask for a plan. With Pro, also a plan’s title and steps when you ask to make a step smaller. Your email and account ID aren’t sent. The app asks first, and you can withdraw that in Settings.</dd>
   <dt>To our speech server</dt>
-  <dd>With Pro, the text of the steps that Tuft reads aloud. We keep the clips with your account so they play quickly. The app never uses your microphone.</dd>
+  <dd>With Pro, and only while you use Voice: the text of that plan’s steps, including ones you wrote, so that an AI voice can read them aloud. Your email and account ID aren’t sent. We keep the clips with your account so they play quickly, and delete those that go unused. The app never uses your microphone.</dd>
   <dt>To Apple or Google</dt>
   <dd>What’s needed to confirm a purchase or an Apple sign-in.</dd>
   <dt>To our support inbox</dt>

@@ -10,7 +10,7 @@ export const settings = {
   audioTitle: 'Sound while you clean',
   audioModes: { voice: 'Voice', ambient: 'Ambient', off: 'Off' },
   audioHints: {
-    voice: 'Tuft reads each step aloud.',
+    voice: 'Tuft reads each step aloud. Your plan’s steps go to our speech server to make the voice.',
     ambient: 'Soft sound that mixes with your own audio.',
     off: 'Sessions start in silence.',
   },

@@ -3,7 +3,7 @@ export const subscription = {
   plansBenefit: 'Unlimited plans',
   plansBenefitDetail: 'Up to %{limit} a month',
   voiceBenefit: 'Tuft talks you through it',
-  voiceBenefitDetail: 'A warm voice for every step',
+  voiceBenefitDetail: 'A warm AI voice for every step',
 
   periodsLabel: 'Billing period',
   periods: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
