@@ -1502,6 +1502,15 @@ components:
           maximum: 14
           minimum: 0
           description: The zero-based index in `steps` of the step to divide.
+        otherSubsteps:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          description: The substeps that the other steps already have, for the safety
+            check.
+          maxItems: 60
       required:
       - stepIndex
       - steps

@@ -10,6 +10,7 @@ class SubstepRequest:
     title: str
     step_texts: list[str]
     step_index: int
+    other_substeps: list[str]
 
     @property
     def step_text(self) -> str:

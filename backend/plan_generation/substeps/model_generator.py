@@ -41,6 +41,7 @@ class ModelSubstepGenerator(SubstepGenerator):
                 "earlierSteps": request.step_texts[: request.step_index],
                 "step": request.step_text,
                 "laterSteps": request.step_texts[request.step_index + 1 :],
+                "otherSubsteps": request.other_substeps,
             },
             schema_name="cleaning_substeps",
             schema=SUBSTEPS_SCHEMA,

@@ -17,6 +17,13 @@ class GenerateSubstepsSerializer(GeneratedPlanSerializer):
         max_value=MAX_STEP_COUNT - 1,
         help_text="The zero-based index in `steps` of the step to divide.",
     )
+    otherSubsteps = serializers.ListField(
+        source="other_substeps",
+        child=TrimmedTextField(max_length=MAX_STEP_TEXT_LENGTH),
+        max_length=MAX_STEP_COUNT * MAX_SUBSTEP_COUNT,
+        default=list,
+        help_text="The substeps that the other steps already have, for the safety check.",
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["step_index"] >= len(attrs["steps"]):

@@ -22,11 +22,12 @@ def generate_substeps(
     title: str,
     steps: list[dict[str, Any]],
     step_index: int,
+    other_substeps: list[str],
     idempotency_key: str | None,
 ) -> dict[str, Any]:
     require_pro(user)
-    request = SubstepRequest(title, [step["text"] for step in steps], step_index)
-    plan_texts = [title, *request.step_texts]
+    request = SubstepRequest(title, [step["text"] for step in steps], step_index, other_substeps)
+    plan_texts = [title, *request.step_texts, *other_substeps]
     # A manual or edited plan can be unsafe by itself, and then no output could pass.
     try:
         check_safety(texts=plan_texts, products=[])

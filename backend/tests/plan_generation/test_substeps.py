@@ -39,13 +39,16 @@ def test_success_counts_under_fair_use(pro_client):
 
 
 def test_model_receives_the_whole_plan_as_data(model_server, pro_client):
-    request_substeps(pro_client, texts=["Lüften", "Wanne schrubben", "Abspülen"])
+    texts = ["Lüften", "Wanne schrubben", "Abspülen"]
+
+    request_substeps(pro_client, texts=texts, otherSubsteps=["Fenster öffnen"])
 
     assert json.loads(model_server.requests[0]["messages"][1]["content"]) == {
         "title": "Bath",
         "earlierSteps": ["Lüften"],
         "step": "Wanne schrubben",
         "laterSteps": ["Abspülen"],
+        "otherSubsteps": ["Fenster öffnen"],
     }
 
 
@@ -81,6 +84,14 @@ def test_substep_that_reacts_with_another_step_is_retried(model_server, pro_clie
     model_server.replies = [build_reply(["Spray vinegar", "Scrub"]), build_reply()]
 
     response = request_substeps(pro_client, texts=["Pour bleach in the toilet", "Scrub the tub"])
+
+    assert response.json() == {"substeps": SUBSTEPS}
+
+
+def test_substep_that_reacts_with_an_existing_substep_is_retried(model_server, pro_client):
+    model_server.replies = [build_reply(["Spray vinegar", "Scrub"]), build_reply()]
+
+    response = request_substeps(pro_client, otherSubsteps=["Pour bleach in the toilet"])
 
     assert response.json() == {"substeps": SUBSTEPS}
 

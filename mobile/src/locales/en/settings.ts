@@ -10,7 +10,8 @@ export const settings = {
   audioTitle: 'Sound while you clean',
   audioModes: { voice: 'Voice', ambient: 'Ambient', off: 'Off' },
   audioHints: {
-    voice: 'Tuft reads each step aloud. Your plan’s steps go to our speech server to make the voice.',
+    voice:
+      'Tuft reads each step aloud. Your plan’s steps go to our speech server to make the voice.',
     ambient: 'Soft sound that mixes with your own audio.',
     off: 'Sessions start in silence.',
   },
@@ -20,7 +21,8 @@ export const settings = {
 
   aiTitle: 'Planning',
   aiConsent: 'Let AI write my plans',
-  aiConsentHint: 'Your chore text and room name go to an AI model. Photos and check-ins never do.',
+  aiConsentHint:
+    'Your chore text, room name and, for smaller steps, the plan go to an AI model. Photos and check-ins never do.',
 
   aboutTitle: 'About',
   pages: { help: 'Help', privacy: 'Privacy', terms: 'Terms' },
