@@ -9,6 +9,8 @@ import { type PressHandler, Touchable } from './Touchable';
 type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** A third line, in the accent colour. */
+  caption?: string;
   value?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -20,13 +22,14 @@ type ListRowProps = {
   isStrong?: boolean;
   hasChevron?: boolean;
   hasSeparator?: boolean;
-  /** Defaults to title, subtitle and value, joined with commas. */
+  /** Defaults to title, subtitle, caption and value, joined with commas. */
   accessibilityLabel?: string;
 };
 
 export function ListRow({
   title,
   subtitle,
+  caption,
   value,
   icon,
   leading,
@@ -36,7 +39,7 @@ export function ListRow({
   isStrong = false,
   hasChevron = false,
   hasSeparator = false,
-  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+  accessibilityLabel = [title, subtitle, caption, value].filter(Boolean).join(', '),
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const content = (
@@ -48,6 +51,11 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {caption ? (
+          <Text variant="caption" tone="accent">
+            {caption}
+          </Text>
+        ) : null}
       </View>
       {value ? (
         <Text tone="secondary" align="right" style={styles.value}>
