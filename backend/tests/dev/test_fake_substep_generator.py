@@ -14,6 +14,7 @@ def divide_step(steps, step_index=0):
         title="Plan",
         steps=steps,
         step_index=step_index,
+        other_substeps=[],
         idempotency_key=None,
     )
     return result["substeps"]
