@@ -35,8 +35,8 @@ export const backup = {
   signOutAnyway: 'Sign out anyway',
 
   restoreSubtitle: 'Welcome back',
-  restoreHint: 'Your rooms, plans and streak are on their way.',
-  restoreOfflineHint: 'It’s all safe, and arrives when you’re online.',
+  restoreHint: 'Your rooms and streak are on their way.',
+  restoreOfflineHint: 'It’s safe, and arrives when you’re online.',
 
   permissionTitle: 'Keep your reminder?',
   permissionMessage: 'Allow notifications on this phone, and Tuft will still say hello at %{time}.',
