@@ -4,11 +4,14 @@ import {
   createRoomFixture,
   startSessionFixture,
 } from '../../test/factories';
+import { setPullPage } from '../../test/pulledRecords';
 import { createSignedInDevice } from '../../test/TestDevice';
 import type { AccountScope } from '../accountScope';
 import { listDeliveredLetters, listLetters } from '../db/letters';
 import { outbox } from '../db/schema/outbox';
+import { beginRestore } from '../db/syncState';
 import { letterJob } from '../sync/letterJob';
+import { pullAllPages } from '../sync/pull';
 import { deleteRoom } from './rooms';
 import { applySessionEvent } from './sessionEvents';
 
@@ -91,4 +94,44 @@ it('keeps the first letter, and writes no second one, after its room is deleted'
 
   expect(expectedLetters).toHaveLength(1);
   expect(await scope.database.read(listLetters)).toEqual(expectedLetters);
+});
+
+describe('a session completed during a restore', () => {
+  /** Cleans one room at each of `times`, then ends the restore with `pulledDates`. */
+  async function restoreAfterCleaning(times: string[], pulledDates: string[]) {
+    const { device, scope, server } = await createSignedInDevice({ now: '2026-12-01T10:00' });
+    await scope.database.write(beginRestore);
+    for (const time of times) {
+      await completeSessionFixture(scope, await createPlanFixture(scope), time);
+    }
+    device.setTime('2027-01-20T10:00');
+    const cleanedDate = pulledDates.map((id) => ({ id, updatedAt: 1 }));
+    setPullPage(server, { records: { cleanedDate } });
+    await pullAllPages(scope);
+    return scope;
+  }
+
+  async function getTriggers(scope: AccountScope) {
+    return (await scope.database.read(listLetters)).map(({ trigger }) => trigger).sort();
+  }
+
+  it('delivers its letter when the restore ends', async () => {
+    const scope = await restoreAfterCleaning(['2026-12-02T10:00'], []);
+
+    expect(await getDeliveries(scope)).toEqual(['2027-01-20 firstClean']);
+  });
+
+  it('earns the letters of its own date under the restored history', async () => {
+    const scope = await restoreAfterCleaning(['2027-01-13T10:00'], ['2027-01-06']);
+
+    expect(await getTriggers(scope)).toEqual(['roomDone', 'streak']);
+  });
+
+  it('counts an earlier session of the same day', async () => {
+    const times = ['2027-01-13T10:00', '2027-01-13T11:00'];
+
+    const scope = await restoreAfterCleaning(times, ['2026-12-01']);
+
+    expect(await getTriggers(scope)).toEqual(['comeback', 'roomDone']);
+  });
 });

@@ -1,15 +1,27 @@
 import type { AccountScope } from '../accountScope';
 import { listCleanedDates } from '../db/cleanedDates';
 import type { Executor } from '../db/database';
+import {
+  deferCompletion,
+  dequeueDeferredCompletions,
+  findEarlierCompletionDate,
+} from '../db/deferredCompletions';
 import { findLetter, listLetters } from '../db/letters';
-import { listRooms } from '../db/rooms';
+import { listRooms, type RoomSummary } from '../db/rooms';
 import type { Session } from '../db/sessions';
 import { saveRecord } from '../db/syncedRecords';
 import { getSyncState } from '../db/syncState';
 import { chooseTemplate, findDueLetter, getEarnedLetters } from '../domain/letters';
-import { toLocalDate } from '../domain/localDate';
+import { toLocalDate, type LocalDate } from '../domain/localDate';
 import { countCompletedSteps } from '../domain/session';
 import { composeLetter } from '../locales/composeLetter';
+
+/** The home just before a session was completed on `today`. */
+interface PriorState {
+  today: LocalDate;
+  cleanedDates: LocalDate[];
+  room: RoomSummary;
+}
 
 /** Must run before the completion of `session` is saved, since triggers read the earlier state. */
 export async function recordEarnedLetters(
@@ -18,16 +30,72 @@ export async function recordEarnedLetters(
   now: number,
 ): Promise<void> {
   // A partial history would earn false letters, such as a second firstClean.
-  if ((await getSyncState(executor)).isRestoring) return;
+  if ((await getSyncState(executor)).isRestoring) return deferCompletion(executor, session.id);
 
   const today = toLocalDate(now);
-  const room = (await listRooms(executor, today)).find(({ id }) => id === session.roomId);
-  if (room === undefined) throw new Error(`Room ${session.roomId} does not exist`);
+  const room = await getRoomSummary(executor, session.roomId, today);
+  const cleanedDates = await listCleanedDates(executor);
+  await saveEarnedLetters(executor, session, { today, cleanedDates, room }, now);
+  await deliverDueLetter(executor, now);
+}
 
+/** Records the letters of the sessions completed during a restore. Call it when that has ended. */
+export async function recordDeferredLetters(executor: Executor, now: number): Promise<void> {
+  for (const session of await dequeueDeferredCompletions(executor)) {
+    await saveEarnedLetters(executor, session, await rebuildPriorState(executor, session), now);
+  }
+  await deliverDueLetter(executor, now);
+}
+
+export async function deliverDueLetter(executor: Executor, now: number): Promise<void> {
+  // The letter that another device delivered today may not have been pulled yet.
+  if ((await getSyncState(executor)).isRestoring) return;
+  const today = toLocalDate(now);
+  const letter = findDueLetter(await listLetters(executor), today);
+  if (letter !== null) await saveRecord(executor, 'letter', { ...letter, deliveredOn: today }, now);
+}
+
+export function markLetterRead(scope: AccountScope, letterId: string): Promise<void> {
+  return scope.database.write(async (executor) => {
+    const letter = await findLetter(executor, letterId);
+    if (letter === null || letter.isRead) return;
+    await saveRecord(executor, 'letter', { ...letter, isRead: true }, scope.services.clock.now());
+  });
+}
+
+async function getRoomSummary(
+  executor: Executor,
+  roomId: string,
+  today: LocalDate,
+): Promise<RoomSummary> {
+  const room = (await listRooms(executor, today)).find(({ id }) => id === roomId);
+  if (room === undefined) throw new Error(`Room ${roomId} does not exist`);
+  return room;
+}
+
+async function rebuildPriorState(executor: Executor, session: Session): Promise<PriorState> {
+  const { id, roomId, completedOn: today, endedAt } = session;
+  if (today === null || endedAt === null) throw new Error(`Session ${id} is not completed`);
+
+  const hasEarlierSessionToday = (await findEarlierCompletionDate(executor, endedAt)) === today;
+  const cleanedDates = (await listCleanedDates(executor)).filter(
+    (date) => date < today || (date === today && hasEarlierSessionToday),
+  );
+  const lastCleanedOn = await findEarlierCompletionDate(executor, endedAt, roomId);
+  const room = { ...(await getRoomSummary(executor, roomId, today)), lastCleanedOn };
+  return { today, cleanedDates, room };
+}
+
+async function saveEarnedLetters(
+  executor: Executor,
+  session: Session,
+  { today, cleanedDates, room }: PriorState,
+  now: number,
+): Promise<void> {
   const existingLetters = await listLetters(executor);
   const earnedLetters = getEarnedLetters({
     today,
-    cleanedDates: await listCleanedDates(executor),
+    cleanedDates,
     room: { ...room, createdOn: toLocalDate(room.createdAt) },
   });
 
@@ -47,19 +115,4 @@ export async function recordEarnedLetters(
     const letter = { id, trigger, templateNumber, sessionId: session.id, ...text, ...status };
     await saveRecord(executor, 'letter', letter, now);
   }
-  await deliverDueLetter(executor, now);
-}
-
-export async function deliverDueLetter(executor: Executor, now: number): Promise<void> {
-  const today = toLocalDate(now);
-  const letter = findDueLetter(await listLetters(executor), today);
-  if (letter !== null) await saveRecord(executor, 'letter', { ...letter, deliveredOn: today }, now);
-}
-
-export function markLetterRead(scope: AccountScope, letterId: string): Promise<void> {
-  return scope.database.write(async (executor) => {
-    const letter = await findLetter(executor, letterId);
-    if (letter === null || letter.isRead) return;
-    await saveRecord(executor, 'letter', { ...letter, isRead: true }, scope.services.clock.now());
-  });
 }

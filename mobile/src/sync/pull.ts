@@ -1,4 +1,5 @@
 import type { AccountScope } from '../accountScope';
+import { recordDeferredLetters } from '../actions/letters';
 import type { PullPage } from '../api/generated';
 import { pullChanges } from '../api/sync';
 import type { Executor } from '../db/database';
@@ -19,13 +20,13 @@ export async function pullAllPages(scope: AccountScope): Promise<void> {
     hasMore = await write(async (executor) => {
       // A page after another epoch's cursor starts at an arbitrary revision.
       if ((await adoptEpoch(executor, page.syncEpoch)) && cursor > 0) return true;
-      await applyPage(executor, page);
+      await applyPage(executor, page, scope.services.clock.now());
       return page.hasMore;
     });
   }
 }
 
-async function applyPage(executor: Executor, page: PullPage): Promise<void> {
+async function applyPage(executor: Executor, page: PullPage, now: number): Promise<void> {
   for (const kind of DELETABLE_KINDS) await applyDeletions(executor, kind, page.deletedIds[kind]);
   for (const kind of API_RECORD_KINDS) {
     await applyPulledRecords(executor, kind, page.records[kind] ?? []);
@@ -38,4 +39,5 @@ async function applyPage(executor: Executor, page: PullPage): Promise<void> {
     latestRevision: page.latestRevision,
     ...(isRestoreComplete && { isRestoring: false, isPermissionOfferPending: true }),
   });
+  if (isRestoreComplete) await recordDeferredLetters(executor, now);
 }

@@ -10,6 +10,7 @@ import m0005 from './0005_create_photos.sql';
 import m0006 from './0006_add_sync_state.sql';
 import m0007 from './0007_create_photo_tombstones.sql';
 import m0008 from './0008_index_session_progress.sql';
+import m0009 from './0009_create_deferred_completions.sql';
 
   export default {
     journal,
@@ -22,7 +23,8 @@ m0004,
 m0005,
 m0006,
 m0007,
-m0008
+m0008,
+m0009
     }
   }
   

@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { LetterTrigger, TemplateNumber } from '../../domain/letters';
+import { sessions } from './sessions';
 
 export const letters = sqliteTable('letters', {
   /** Trigger and subject, such as `streak:2027-W02`. */
@@ -17,4 +18,11 @@ export const letters = sqliteTable('letters', {
   deliveredOn: text('delivered_on'),
   createdAt: integer('created_at').notNull(),
   updatedAt: integer('updated_at').notNull(),
+});
+
+/** Sessions completed during a restore, whose letters depend on a history that has not arrived. */
+export const deferredCompletions = sqliteTable('deferred_completions', {
+  sessionId: text('session_id')
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
 });
