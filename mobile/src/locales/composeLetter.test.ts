@@ -32,3 +32,9 @@ it.each(TEMPLATES)('%s %i stays true when it is delivered on a later day', (trig
 it.each(TEMPLATE_NUMBERS)('streak %i names the week count', (number) => {
   expect(composeLetter('streak', number, FACTS).body).toContain('four weeks');
 });
+
+it.each(TEMPLATE_NUMBERS)('comeback %i is true after the first session ever', (number) => {
+  const { title, body } = composeLetter('comeback', number, FACTS);
+
+  expect(`${title} ${body}`).not.toMatch(/\b(again|back|away|missed|kept|catching up)\b/i);
+});

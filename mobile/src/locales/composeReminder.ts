@@ -8,7 +8,7 @@ const WEEKLY_TEXT_NUMBERS = [1, 2, 3, 4] as const;
 
 /**
  * Deterministic, so a rebuilt schedule equals the previous one. A lock screen shows this text,
- * so it names no room, mood or time since the last clean.
+ * so it names the plan but no mood or time since the last clean.
  */
 export function composeReminder(
   { date, cadence }: ReminderSlot,

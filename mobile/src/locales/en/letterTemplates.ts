@@ -1,6 +1,7 @@
 /**
  * A letter can wait days for delivery, so none says "today". `room` and `chore` are free text: they
  * stand as names, with no article before them and no full stop after them. `steps` may be singular.
+ * A `comeback` can follow the first session ever, so none mentions an absence or a return.
  */
 export const letterTemplates = {
   firstClean: {
@@ -15,7 +16,7 @@ export const letterTemplates = {
     2: {
       title: 'Page one',
       opening:
-        'I’ve started a notebook. Page one says “%{room}” at the top, then “%{chore}” in my best handwriting, then %{steps} with a big tick.',
+        'I’ve started a notebook. Page one says “%{room}” at the top, then “%{chore}” in my best handwriting, then %{steps} with a big check mark.',
       middle:
         'There’s no hurry to fill the rest. One page is already a notebook with something in it.',
       closing:
@@ -34,7 +35,7 @@ export const letterTemplates = {
       opening:
         'News from “%{room}” travels fast. You did %{steps} of “%{chore}” and I had told the whole attic before you sat down.',
       middle:
-        'A first go is a big thing, even when the job is small. It was an idea, and you turned it into something you can point at.',
+        'A first try is a big thing, even when the job is small. It was an idea, and you turned it into something you can point at.',
       closing: 'The spider said nothing, but she did clap. It took a while.',
     },
     5: {
@@ -56,25 +57,25 @@ export const letterTemplates = {
   },
   comeback: {
     1: {
-      title: 'There you are',
+      title: 'Both ears up',
       opening:
         'I heard footsteps in “%{room}” and both my ears went up. Then you did %{steps} of “%{chore}” as if it were nothing.',
       middle:
         'It wasn’t nothing. Starting from a standstill is the hardest kind of starting, and you did it anyway.',
-      closing: 'No need to explain a thing. I had a wonderful nap in a mitten.',
+      closing: 'I was so pleased that I had to go and lie down in a mitten.',
     },
     2: {
-      title: 'I kept your spot',
+      title: 'A good place to begin',
       opening:
         'You picked “%{chore}” and did %{steps}, and the whole of “%{room}” seemed to sit up a little straighter.',
       middle:
-        'There’s no catching up to do here. Wherever you begin is the right place, and this was a lovely one.',
-      closing: 'I kept your spot warm by lying in it. You may want to brush it off.',
+        'There’s no right order and no schedule here. Wherever you begin is the right place, and this was a lovely one.',
+      closing: 'I’ve marked the spot by lying on it. You may want to brush it off.',
     },
     3: {
       title: 'My favorite sound',
       opening:
-        'My favorite sound is someone pottering about, and it came from “%{room}” while you did %{steps} of “%{chore}” with me.',
+        'My favorite sound is someone puttering around, and it came from “%{room}” while you did %{steps} of “%{chore}” with me.',
       middle: 'Life gets full. You still found a corner of it for making your home kinder to you.',
       closing: 'My second favorite sound is toast. It isn’t close.',
     },
@@ -83,7 +84,7 @@ export const letterTemplates = {
       opening:
         'In you came, straight to “%{room}” with “%{chore}” in mind. I counted %{steps} done, and I counted twice for the pleasure of it.',
       middle:
-        'Being able to pick things up again is worth more than never putting them down. You can do it. I’ve seen you.',
+        'Any ordinary day can be the one when you get going. You don’t need a Monday for it. I’ve seen you.',
       closing: 'The door really is always open, by the way. I can’t reach the handle.',
     },
     5: {
@@ -117,7 +118,7 @@ export const letterTemplates = {
       opening:
         'Somewhere in “%{room}” is a wall where I keep a tally. When you did %{steps} of “%{chore}” I got to add a mark: %{weeks} running.',
       middle:
-        'Those weeks weren’t all alike, and you found a little room in each of them. They’re yours to keep, whatever comes next.',
+        'Those weeks weren’t all alike, and you found a little time in each of them. They’re yours to keep, whatever comes next.',
       closing: 'The tally is in chalk. So, now, is most of my face.',
     },
     3: {
@@ -190,7 +191,7 @@ export const letterTemplates = {
       opening:
         'Some cousins of mine were staying in “%{room}” until you did %{steps} of “%{chore}” and they felt the call of the open road.',
       middle:
-        'Don’t worry, they love to travel. And you have a bit of your home back, which is who it was for all along.',
+        'Don’t worry, they love to travel. And that bit of your home is all yours now, as it was meant to be.',
       closing: 'They asked me to say you were a marvelous host.',
     },
     6: {
