@@ -6,6 +6,13 @@ import type { NotificationDriver, NotificationPermission } from './notifications
 
 const CHANNEL_ID = 'reminders';
 
+const MUTED: Notifications.NotificationBehavior = {
+  shouldShowBanner: false,
+  shouldShowList: false,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
 async function registerChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -27,10 +34,12 @@ export const expoNotificationDriver: NotificationDriver = {
     return toPermission(await Notifications.requestPermissionsAsync());
   },
   async schedule(reminders) {
+    // The default handler would ring over the open app, in the middle of a session too.
+    Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(MUTED) });
     await registerChannel();
     for (const { fireAt, title, body } of reminders) {
       await Notifications.scheduleNotificationAsync({
-        content: { title, body, sound: 'default' },
+        content: { title, body, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: fireAt,
@@ -39,7 +48,10 @@ export const expoNotificationDriver: NotificationDriver = {
       });
     }
   },
-  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  async cancelAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
   subscribeToTaps(listener) {
     function handleResponse(): void {
       // The stored response would otherwise be reported again to the next subscriber.

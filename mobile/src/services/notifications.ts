@@ -14,7 +14,9 @@ export interface Reminder {
 export interface NotificationDriver {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
+  /** A reminder that is due while the app is on the screen is not presented. */
   schedule: (reminders: Reminder[]) => Promise<void>;
+  /** Also removes delivered reminders, which name a plan of the account. */
   cancelAll: () => Promise<void>;
   /** Also reports, once, the tap that launched the app. */
   subscribeToTaps: (listener: () => void) => Unsubscribe;
