@@ -8,6 +8,7 @@ import { deletePurchaser, loadPurchase } from '../db/purchase';
 import type { Account } from '../domain/account';
 import { createObservable } from '../services/observable';
 import type { Services } from '../services/types';
+import { erasePhotoFiles } from './photos/files';
 
 export interface AccountHandle {
   scope: AccountScope;
@@ -58,7 +59,7 @@ export async function openAccount(
 /** Removes everything that a closed account has on this device. */
 export async function eraseAccountData(scope: AccountScope): Promise<void> {
   await scope.services.sqlite.deleteDatabase(getDatabaseFileName(scope.accountId));
-  await scope.services.getFileDirectory('photos', scope.accountId).erase();
+  await erasePhotoFiles(scope);
   await scope.services.getFileDirectory('voice', scope.accountId).erase();
   await scope.accountCache.erase();
   await scope.preferences.erase();

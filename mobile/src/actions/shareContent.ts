@@ -6,7 +6,7 @@ import { toLocalDate } from '../domain/localDate';
 import type { RoomType } from '../domain/roomType';
 import { getDurationMinutes } from '../domain/session';
 import { selectSharePanels, type SharePanel } from '../domain/shareImage';
-import { loadPhotoUri } from './photos/files';
+import { loadPhotoUri } from './photos/downloads';
 
 export interface ShareContent {
   title: string;

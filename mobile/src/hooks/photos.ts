@@ -1,13 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { loadPhotoUri } from '../actions/photos/downloads';
 import {
   moveStagedPhoto,
   pickPhoto,
   removePhoto,
   retryFailedUploads,
 } from '../actions/photos/edits';
-import { loadPhotoUri } from '../actions/photos/files';
 import { useAccountScope } from '../context/AccountProvider';
 import { findSessionPhotos, type Photo, type SessionPhotos } from '../db/photos';
 import { findStagedPhoto, type StagedPhoto } from '../db/stagedPhotos';

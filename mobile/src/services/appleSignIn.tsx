@@ -8,6 +8,8 @@ import {
 import { randomUUID } from 'expo-crypto';
 import type { ComponentType, ReactElement } from 'react';
 
+import { hasErrorCode } from './errorCode';
+
 export interface AppleCredential {
   identityToken: string;
   authorizationCode: string;
@@ -36,10 +38,6 @@ function NativeAppleButton({ height, isDark, onPress }: AppleButtonProps): React
   );
 }
 
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
-}
-
 async function requestCredential(): Promise<AppleCredential | null> {
   const nonce = randomUUID();
   try {
@@ -52,7 +50,7 @@ async function requestCredential(): Promise<AppleCredential | null> {
     }
     return { identityToken, authorizationCode, nonce };
   } catch (error) {
-    if (isCancellation(error)) return null;
+    if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
     throw error;
   }
 }

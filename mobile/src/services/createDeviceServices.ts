@@ -21,6 +21,7 @@ import { openWebSocket } from './socket';
 import { expoSqliteDriver } from './sqlite';
 import { secureStorage } from './storage';
 import { expoSystemSettings } from './systemSettings';
+import { deleteTemporaryFile } from './temporaryFile';
 import { nativeTimePicker } from './timePicker';
 import type { Services } from './types';
 import { ExpoVideoLoop } from './videoLoop';
@@ -43,6 +44,7 @@ export function createDeviceServices(apiUrl: string): Services {
     network: createNetworkMonitor(),
     photoPicker: expoPhotoPicker,
     resizeImage,
+    deleteTemporaryFile,
     getFileDirectory: getExpoFileDirectory,
     reminders: createReminderService(expoNotificationDriver, lifecycle),
     sharing: expoSharing,

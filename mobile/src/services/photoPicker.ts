@@ -5,8 +5,11 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { hasErrorCode } from './errorCode';
+
 export type PhotoSource = 'camera' | 'library';
 
+/** `uri` is a copy in the app's cache directory, never the library's own file. */
 export type PickerResult = { status: 'picked'; uri: string } | { status: 'canceled' | 'denied' };
 
 export interface PhotoPicker {
@@ -22,8 +25,14 @@ export const expoPhotoPicker: PhotoPicker = {
       return { status: 'denied' };
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? { status: 'picked', uri: asset.uri } : { status: 'canceled' };
+    try {
+      const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+      return asset ? { status: 'picked', uri: asset.uri } : { status: 'canceled' };
+    } catch (error) {
+      // Below Android 10, launching the camera also asks for WRITE_EXTERNAL_STORAGE.
+      if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return { status: 'denied' };
+      throw error;
+    }
   },
 
   async takePendingUri() {

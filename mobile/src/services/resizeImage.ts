@@ -2,19 +2,17 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const JPEG_QUALITY = 0.8;
 
-/** Re-encodes an image as a temporary JPEG and returns its URI. It never enlarges. */
+/** Re-encodes an image as an upright temporary JPEG and returns its URI. It never enlarges. */
 export async function resizeImage(uri: string, maxEdgePixels: number): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  // The rendered size has the EXIF orientation applied, which a picker's metadata may not.
-  const original = await context.renderAsync();
-  const { width, height } = original;
-  const edgePixels = Math.min(maxEdgePixels, Math.max(width, height));
-  const size = width >= height ? { width: edgePixels } : { height: edgePixels };
-  const resized = await context.resize(size).renderAsync();
+  // These bounds downsample while decoding. A 50 megapixel bitmap alone would take 200 MB.
+  const bounds = { maxWidth: maxEdgePixels, maxHeight: maxEdgePixels };
+  const context = ImageManipulator.manipulate(uri, bounds);
+  const image = await context.renderAsync();
   try {
-    return (await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
   } finally {
-    // A decoded camera photo holds tens of megabytes that the garbage collector cannot see.
-    [original, resized, context].forEach((sharedObject) => sharedObject.release());
+    // The garbage collector cannot see the size of a native bitmap.
+    image.release();
+    context.release();
   }
 }

@@ -39,6 +39,7 @@ export interface Services {
   network: NetworkMonitor;
   photoPicker: PhotoPicker;
   resizeImage: (uri: string, maxEdgePixels: number) => Promise<string>;
+  deleteTemporaryFile: (uri: string) => Promise<void>;
   getFileDirectory: (kind: FileKind, accountId: string) => FileDirectory;
   reminders: ReminderService;
   sharing: SharingService;

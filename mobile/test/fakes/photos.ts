@@ -10,6 +10,7 @@ export class FakePhotoServices {
       })),
       takePendingUri: jest.fn(async (): Promise<string | null> => null),
     },
+    deleteTemporaryFile: jest.fn(async (_uri: string) => {}),
     resizeImage: jest.fn(async (uri: string, maxEdgePixels: number) => `${uri}@${maxEdgePixels}`),
   };
 }

@@ -10,7 +10,7 @@ import {
 } from '../../db/stagedPhotos';
 import { getPhotoFileName, MAX_EDGE_PIXELS, type PhotoTarget } from '../../domain/photo';
 import type { PhotoSource, PickerResult } from '../../services/photoPicker';
-import { writePhotoFiles } from './files';
+import { deleteUnreferencedFiles, writePhotoFiles } from './files';
 
 /** Opens the camera or the library, and stores the picked photo at `target`. */
 export async function pickPhoto(
@@ -61,14 +61,21 @@ export function retryFailedUploads(scope: AccountScope): Promise<void> {
 }
 
 async function savePhoto(scope: AccountScope, target: PhotoTarget, uri: string): Promise<void> {
+  const { resizeImage, deleteTemporaryFile } = scope.services;
   const fileId = randomUUID();
-  const fullUri = await scope.services.resizeImage(uri, MAX_EDGE_PIXELS.full);
-  const thumbnailUri = await scope.services.resizeImage(fullUri, MAX_EDGE_PIXELS.thumbnail);
-  await writePhotoFiles(scope, fileId, async (directory) => {
-    await directory.importFile(getPhotoFileName(fileId, 'full'), fullUri);
-    await directory.importFile(getPhotoFileName(fileId, 'thumbnail'), thumbnailUri);
-    await setTargetFile(scope, target, fileId);
-  });
+  try {
+    const fullUri = await resizeImage(uri, MAX_EDGE_PIXELS.full);
+    const thumbnailUri = await resizeImage(fullUri, MAX_EDGE_PIXELS.thumbnail);
+    await writePhotoFiles(scope, fileId, async (directory) => {
+      await directory.importFile(getPhotoFileName(fileId, 'full'), fullUri);
+      await directory.importFile(getPhotoFileName(fileId, 'thumbnail'), thumbnailUri);
+      await setTargetFile(scope, target, fileId);
+    });
+  } finally {
+    // The picker's copy keeps its GPS metadata, and is outside the directory that the account erases.
+    await deleteTemporaryFile(uri).catch(console.error);
+    await deleteUnreferencedFiles(scope);
+  }
 }
 
 function setTargetFile(

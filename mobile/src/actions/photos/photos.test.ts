@@ -21,6 +21,14 @@ describe('local files', () => {
     expect(listFiles()).toEqual([CAMERA_PHOTO, `${CAMERA_PHOTO}@400`]);
   });
 
+  it('deletes the picker’s copy of the original', async () => {
+    const { device, scope, address } = await createHistoryDevice();
+
+    await pickPhoto(scope, address, 'camera');
+
+    expect(device.services.deleteTemporaryFile).toHaveBeenCalledWith('camera://photo');
+  });
+
   it('deletes the files of a replaced photo', async () => {
     const { scope, address, listFiles } = await createHistoryDevice();
     await pickPhoto(scope, address, 'library');

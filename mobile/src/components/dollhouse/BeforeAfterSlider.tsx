@@ -53,11 +53,16 @@ export function BeforeAfterSlider({ before, after }: BeforeAfterSliderProps): Re
         style={styles.container}
       >
         <DecorativeOverlay>
-          <Image source={after} accessibilityLabel="" style={artStyles.fill} />
+          <Image source={after} cachePolicy="memory" accessibilityLabel="" style={artStyles.fill} />
           <PhotoLabel slot="after" />
           <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
             <Animated.View style={[artStyles.fill, contentStyle]}>
-              <Image source={before} accessibilityLabel="" style={artStyles.fill} />
+              <Image
+                source={before}
+                cachePolicy="memory"
+                accessibilityLabel=""
+                style={artStyles.fill}
+              />
               <PhotoLabel slot="before" />
             </Animated.View>
           </Animated.View>
