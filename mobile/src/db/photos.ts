@@ -1,4 +1,4 @@
-import { and, count, eq, gte, isNull, lt, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, not, notInArray, sql, type SQL } from 'drizzle-orm';
 
 import { MAX_UPLOAD_ATTEMPTS, type PhotoAddress, type PhotoSlot } from '../domain/photo';
 import type { Executor } from './database';
@@ -15,6 +15,10 @@ const IS_UPLOADABLE = and(
   eq(sessions.id, pendingUploads.sessionId),
   eq(sessions.state, 'completed'),
 );
+
+/** Removals have no attempt limit, because no screen could offer their Retry. */
+const HAS_FAILED = sql`(${pendingUploads.fileId} is not null
+  and ${pendingUploads.attempts} >= ${MAX_UPLOAD_ATTEMPTS})`;
 
 function matchAddress(
   table: typeof photos | typeof pendingUploads,
@@ -99,6 +103,11 @@ export async function countPendingUploads(executor: Executor): Promise<number> {
   return (await query.crossJoin(sessions).where(IS_UPLOADABLE).get())?.uploadCount ?? 0;
 }
 
+export async function countFailedUploads(executor: Executor): Promise<number> {
+  const query = executor.select({ uploadCount: count() }).from(pendingUploads);
+  return (await query.where(HAS_FAILED).get())?.uploadCount ?? 0;
+}
+
 /** Queues every photo whose file is on this device, for a server restored from a backup. */
 export async function requeueLocalPhotos(executor: Executor): Promise<void> {
   await executor.run(sql`
@@ -106,13 +115,12 @@ export async function requeueLocalPhotos(executor: Executor): Promise<void> {
     select session_id, slot, file_id from ${photos} where has_local_file`);
 }
 
-/** Removals have no attempt limit, because no screen could offer their Retry. */
 export async function listRetryableUploads(executor: Executor): Promise<PendingUpload[]> {
   const rows = await executor
     .select({ upload: pendingUploads, roomId: sessions.roomId })
     .from(pendingUploads)
     .innerJoin(sessions, IS_UPLOADABLE)
-    .where(or(isNull(pendingUploads.fileId), lt(pendingUploads.attempts, MAX_UPLOAD_ATTEMPTS)))
+    .where(not(HAS_FAILED))
     .orderBy(pendingUploads.id);
   return rows.map(({ upload, roomId }) => ({ ...upload, roomId }));
 }

@@ -104,6 +104,20 @@ describe('after photo', () => {
     expect(await screen.findByRole('img', { name: 'Before photo' })).toBeOnTheScreen();
   });
 
+  it('stays on Home when a photo finishes saving after Skip', async () => {
+    const { device, endpoint } = await renderAfterPhoto();
+    const resize = Promise.withResolvers<string>();
+    device.services.resizeImage.mockReturnValueOnce(resize.promise);
+    await pressButton('Choose from library');
+    await pressButton('Skip the photo');
+    await pressButton('See my home');
+
+    resize.resolve(LIBRARY_PHOTO);
+
+    await waitFor(() => expect(endpoint.listContents()).toContain(LIBRARY_PHOTO));
+    expect(screen.getByRole('heading', { name: 'Sparkling' })).toBeOnTheScreen();
+  });
+
   it('offers Skip and system settings when permission is denied', async () => {
     const { device, picker } = await renderAfterPhoto();
     picker.pickPhoto.mockResolvedValue({ status: 'denied' });
@@ -179,6 +193,37 @@ describe('session detail', () => {
     await pressButton('Retry');
 
     await waitFor(() => expect(endpoint.listContents()).toEqual([CAMERA_PHOTO]));
+  });
+});
+
+describe('a failed upload', () => {
+  async function openSettingsWithFailedUpload() {
+    const context = await createHistoryDevice();
+    const { device, scope, server, address } = context;
+    server.setHandler(UPLOAD_ROUTE, () => createErrorReply(403, 'storage_limit_exceeded'));
+    await pickPhoto(scope, address, 'camera');
+    await renderApp(device);
+    await openTab('Settings');
+    await screen.findByText('1 photo isn’t backed up');
+    await screen.findByText('Nearly everything is backed up');
+    return context;
+  }
+
+  it('is sent again by Retry in Settings', async () => {
+    const { endpoint } = await openSettingsWithFailedUpload();
+    endpoint.installHandlers();
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(endpoint.listContents()).toEqual([CAMERA_PHOTO]));
+  });
+
+  it('counts in the sign-out warning', async () => {
+    await openSettingsWithFailedUpload();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/1 change isn’t backed up yet/)).toBeOnTheScreen();
   });
 });
 

@@ -26,6 +26,7 @@ export const photos = {
   loadFailed: 'This photo didn’t load.',
   missing: 'This photo isn’t on this phone or in your backup.',
   notBackedUp: 'Not backed up',
+  failedUploads: { one: '1 photo isn’t backed up', other: '%{count} photos aren’t backed up' },
   retry: 'Retry',
   historyLabel: 'Photos of %{title}',
   stepsTitle: 'Steps',

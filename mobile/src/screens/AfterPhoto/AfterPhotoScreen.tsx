@@ -16,10 +16,10 @@ export function AfterPhotoScreen({
   navigation,
 }: StackScreenProps<'AfterPhoto'>): ReactElement {
   const { sessionId } = route.params;
-  const showCelebration = useCallback(
-    () => navigation.replace('Celebration', { sessionId }),
-    [navigation, sessionId],
-  );
+  const showCelebration = useCallback(() => {
+    // A photo can finish saving after Skip, when `replace` would remove another screen.
+    if (navigation.isFocused()) navigation.replace('Celebration', { sessionId });
+  }, [navigation, sessionId]);
   const hasBeforePhoto = useSessionPhotos(sessionId).data?.before !== undefined;
   const capture = usePhotoCapture({ sessionId, slot: 'after' }, showCelebration);
   const { pendingSource, deniedSource } = capture;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { PhotoMenu } from '../../components/photos/PhotoMenu';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
-import { Button, ErrorState, ListRow, Spinner } from '../../components/ui';
-import { useErrorToast } from '../../components/useErrorToast';
+import { RetryUploadsButton } from '../../components/photos/RetryUploadsButton';
+import { ErrorState, ListRow, Spinner } from '../../components/ui';
 import type { SessionPhoto } from '../../db/photos';
 import { PHOTO_SLOTS, type PhotoAddress } from '../../domain/photo';
-import { useRetryFailedUploads, useSessionPhotos } from '../../hooks/photos';
+import { useSessionPhotos } from '../../hooks/photos';
 import { translate } from '../../locales';
 
 type PhotoRowsProps = { sessionId: string };
@@ -23,17 +23,7 @@ export function PhotoRows({ sessionId }: PhotoRowsProps): ReactElement | ReactEl
 type PhotoRowProps = { address: PhotoAddress; photo: SessionPhoto | undefined };
 
 function PhotoRow({ address, photo }: PhotoRowProps): ReactElement {
-  const retryFailedUploads = useRetryFailedUploads();
-  const runWithErrorToast = useErrorToast();
   const { slot } = address;
-  const retryButton = photo?.hasUploadFailed && (
-    <Button
-      variant="secondary"
-      size="small"
-      label={translate('photos.retry')}
-      onPress={() => runWithErrorToast(retryFailedUploads)}
-    />
-  );
 
   return (
     <PhotoMenu target={address} hasPhoto={photo !== undefined}>
@@ -43,7 +33,7 @@ function PhotoRow({ address, photo }: PhotoRowProps): ReactElement {
           title={translate(photo ? `photos.slot.${slot}` : `photos.add.${slot}`)}
           subtitle={photo?.hasUploadFailed ? translate('photos.notBackedUp') : undefined}
           tone={photo ? 'primary' : 'accent'}
-          trailing={isSaving ? <Spinner /> : retryButton}
+          trailing={isSaving ? <Spinner /> : photo?.hasUploadFailed && <RetryUploadsButton />}
           onPress={openMenu}
           hasChevron={photo?.hasUploadFailed === false && !isSaving}
           hasSeparator={slot === 'before'}

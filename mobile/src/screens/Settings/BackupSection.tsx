@@ -5,6 +5,7 @@ import { useErrorToast } from '../../components/useErrorToast';
 import { useBackupStatus, useExportAccountData } from '../../hooks/backup';
 import { translate } from '../../locales';
 import { BackupStatusRow } from './BackupStatusRow';
+import { FailedUploadsRow } from './FailedUploadsRow';
 import { RefusedRecordsRow } from './RefusedRecordsRow';
 
 export function BackupSection(): ReactElement {
@@ -16,6 +17,7 @@ export function BackupSection(): ReactElement {
     <>
       <SectionHeader title={translate('backup.title')} />
       {status && <BackupStatusRow status={status} />}
+      {status && <FailedUploadsRow count={status.failedUploadCount} />}
       {status && <RefusedRecordsRow records={status.refusedRecords} />}
       <ListRow
         title={translate('backup.export')}

@@ -18,7 +18,7 @@ function getTitle(status: BackupStatus): string {
   if (status.isRestoring) return translate('backup.restoring');
   if (status.waitingCount > 0) return translate('backup.waiting', { count: status.waitingCount });
   if (status.lastSyncedAt === null) return translate('backup.notStarted');
-  return translate(status.refusedRecords.length > 0 ? 'backup.partial' : 'backup.upToDate');
+  return translate(status.failureCount > 0 ? 'backup.partial' : 'backup.upToDate');
 }
 
 export function BackupStatusRow({ status }: BackupStatusRowProps): ReactElement {

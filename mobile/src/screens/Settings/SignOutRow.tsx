@@ -11,7 +11,7 @@ export function SignOutRow(): ReactElement {
   const runWithErrorToast = useErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data: status } = useBackupStatus();
-  const unsavedCount = status ? status.waitingCount + status.refusedRecords.length : 0;
+  const unsavedCount = status ? status.waitingCount + status.failureCount : 0;
 
   return (
     <>
