@@ -7,7 +7,7 @@
 <ol>
   <li>Open <strong>Settings</strong>.</li>
   <li>Tap <strong>Delete account</strong>.</li>
-  <li>Confirm, while you’re online.</li>
+  <li>Tap <strong>Delete everything</strong>, while you’re online.</li>
 </ol>
 
 <h2>Without the app</h2>
@@ -17,7 +17,7 @@
 <h2>What goes</h2>
 <dl>
   <dt>Straight away</dt>
-  <dd>Your email address, settings, rooms, plans, history, check-ins and letters, from our server and from the phone you’re using.</dd>
+  <dd>Your email address, settings, rooms, plans, history, streak, check-ins and letters, from our server. The phone you’re using erases all of that and its photos.</dd>
   <dt>Shortly after</dt>
   <dd>Your photo and voice files, and Tidytuft’s link to your Apple Account. Your other phones erase their copy when they next connect.</dd>
 </dl>

@@ -5,11 +5,11 @@
 <h2>Cleaning</h2>
 <details>
   <summary>I don’t know where to start</summary>
-  <p>Home always offers one chore. Tap Start and you’re on step one. If a step feels too big, tap “Make it smaller”.</p>
+  <p>Once you’ve added a room, Home always offers one chore. Tap Start and you’re on step one. If a step feels too big, tap “Make it smaller”.</p>
 </details>
 <details>
   <summary>Can I stop halfway?</summary>
-  <p>Of course. Pause, and come back within 12 hours. Or, once you’ve done a step, choose “That’s enough for today”. It still counts.</p>
+  <p>Of course. Pause, and come back within 12 hours. After that, Home offers the steps you have left. Or, once you’ve done a step, pause and choose “That’s enough for today”. It still counts.</p>
 </details>
 <details>
   <summary>Why did my house get messier?</summary>
@@ -21,7 +21,15 @@
 </details>
 <details>
   <summary>Does it work offline?</summary>
-  <p>Yes. Saved and starter plans, photos, check-ins and letters all do. Making an AI plan needs a connection, and so does the first time Tuft reads a plan aloud.</p>
+  <p>Yes. Saved and starter plans, photos, check-ins and letters all do. Making an AI plan needs a connection, and so does the first time Tuft reads a plan aloud, or the first look at a photo from another phone.</p>
+</details>
+<details>
+  <summary>When does Tuft write to me?</summary>
+  <p>After your first chore, when your streak reaches two, four or eight weeks, and when you clean a room that has waited two weeks or more. You get one letter a day at most, and the others follow on the next days.</p>
+</details>
+<details>
+  <summary>Can I add or change a photo later?</summary>
+  <p>Yes. Open the room, tap the chore under History, then tap the before or after photo. If the camera won’t open, allow it for Tidytuft in your phone’s settings.</p>
 </details>
 
 <h2>Plans and Pro</h2>
@@ -31,11 +39,15 @@
 </details>
 <details>
   <summary>A plan looks wrong or unsafe</summary>
-  <p>Trust yourself and skip it. You can edit any step, and “Report this plan” sends it to us. Never mix cleaning products.</p>
+  <p>Trust yourself and skip it. You can edit any step, and “Report this plan” in the plan’s menu sends it to us. Never mix cleaning products.</p>
 </details>
 <details>
   <summary>How do I cancel or restore Pro?</summary>
-  <p>To cancel, open the subscription in Settings, which takes you to the App Store or Google Play. To bring a purchase to this account, tap Restore on the Pro screen.</p>
+  <p>Both are in Settings. “Manage or cancel” takes you to the App Store or Google Play. “Restore purchase” brings your subscription to this account.</p>
+</details>
+<details>
+  <summary>I was charged, but Pro isn’t on</summary>
+  <p>Don’t buy it again. While you’re online, tap “Restore purchase” in Settings. If that doesn’t do it, email us the store’s receipt.</p>
 </details>
 
 <h2>Your account</h2>
@@ -49,11 +61,11 @@
 </details>
 <details>
   <summary>A photo says “Not backed up”</summary>
-  <p>It’s still on your phone. Open the chore in your room’s history and tap Retry when you have a good connection.</p>
+  <p>It’s still on your phone. When you have a good connection, tap Retry under Backup in Settings. If it keeps happening, your backup may have reached its {{ photo_storage_limit_bytes|filesizeformat }} of photos. Removing some makes room.</p>
 </details>
 <details>
   <summary>Reminders aren’t showing up</summary>
-  <p>Choose a time in Settings, and allow notifications for Tidytuft in your phone’s settings. Tuft skips days when you’ve already cleaned, and checks in less often when you’ve been away.</p>
+  <p>Turn on “Daily reminder” in Settings, and allow notifications for Tidytuft in your phone’s settings. Tuft stays quiet while the app is open and on days when you’ve already cleaned. If you don’t open the app for two weeks, reminders come weekly, and after eight of those they stop until you do. Android may deliver one a little late to save battery.</p>
 </details>
 
 <h2>Something else?</h2>

@@ -10,7 +10,7 @@
   <dt>A backup of your home</dt>
   <dd>Rooms, plans, cleaning history, letters and check-ins, including moods and notes, so that a new phone can bring them back.</dd>
   <dt>Photos you choose to add</dt>
-  <dd>We remove the location and other hidden details before storing them. The app shows them to your account alone.</dd>
+  <dd>They’re backed up once their chore is finished. We remove the location and other hidden details before storing them, and show them to your account alone, unless you tap Share. The app sees only the photos you take or pick, never your whole library.</dd>
   <dt>Your subscription</dt>
   <dd>We check the store’s receipt and keep its reference, dates and status. We never see your card.</dd>
   <dt>Your IP address</dt>
@@ -20,7 +20,7 @@
 <h2>What goes elsewhere</h2>
 <dl>
   <dt>To our AI model server</dt>
-  <dd>The chore you typed and the room’s name, when you ask for a plan. With Pro, also a plan’s title and steps when you ask to make a step smaller. Your email and account ID aren’t sent. The app asks first, and you can withdraw that in Settings.</dd>
+  <dd>The chore you typed and the room’s name, when you ask for a plan. With Pro, also a plan’s title and steps when you ask to make a step smaller. Your email and account ID aren’t sent. The app asks first, and you can turn off “Let AI write my plans” in Settings.</dd>
   <dt>To our speech server</dt>
   <dd>With Pro, and only while you use Voice: the text of that plan’s steps, including ones you wrote, so that an AI voice can read them aloud. Your email and account ID aren’t sent. We keep the clips with your account so they play quickly, and delete those that go unused. The app never uses your microphone.</dd>
   <dt>To Apple or Google</dt>
@@ -31,8 +31,11 @@
   <dd>Those who host our servers, files and email handle this data on our behalf.</dd>
 </dl>
 
+<h2>What stays on your phone</h2>
+<p>Letters are written and reminders are scheduled on your phone. A reminder names one plan, which can show on your lock screen. Signing out stops reminders and keeps your home on the phone for next time. Deleting your account erases it.</p>
+
 <h2>For how long</h2>
-<p>Until you delete it. Deleting a room removes its plans, history and photos from the backup too. We also hold each AI reply for {{ plan_retention_days }} days, so that a dropped connection doesn’t cost you a plan.</p>
+<p>Until you delete it. Deleting a room removes its plans, history and photos from the backup too. Your streak days stay, and so do letters that mention the room. We also hold each AI reply for {{ plan_retention_days }} days, so that a dropped connection doesn’t cost you a plan.</p>
 
 <h2>Your choices</h2>
 <p>“Export my data” in Settings gives you your records and photos in one archive. You can edit them in the app, or <a href="/delete-account">delete your account</a>. For any other question or request about your data, write to us.</p>

@@ -4,7 +4,7 @@
 
 <h2>Clean safely</h2>
 <p>AI plans can be wrong. We check them for some dangerous product mixes, but we can’t see your home. Read product labels, and skip any step that doesn’t feel safe.</p>
-<p class="note"><strong>Never mix cleaning products,</strong> especially with bleach. Sewage and large patches of mould need a professional.</p>
+<p class="note"><strong>Never mix cleaning products,</strong> especially with bleach. Sewage and large patches of mold need a professional.</p>
 <p>Tidytuft helps you get started on chores. It isn’t medical advice or a treatment for ADHD.</p>
 
 <h2>Free and Pro</h2>
@@ -15,7 +15,7 @@
   <dd>Tuft’s voice and unlimited AI plans. Fair use is {{ pro_plan_limit }} AI requests a month, counting plans and smaller steps.</dd>
   <dt>Paying</dt>
   <dd>Pro is billed weekly, monthly or yearly by the App Store or Google Play, at the price shown before you buy. It renews until you cancel.</dd>
-  <dt>Cancelling</dt>
+  <dt>Canceling</dt>
   <dd>Cancel in the store at least 24 hours before renewal, and keep Pro until the paid period ends. The store handles refunds. Deleting the app or your account doesn’t cancel Pro.</dd>
 </dl>
 
