@@ -6,7 +6,6 @@ import type { Services } from '../../src/services/types';
 import { browserNotificationDriver } from './browserNotifications';
 import { browserSharing } from './browserSharing';
 import { BrowserTimePicker } from './BrowserTimePicker';
-import { BrowserVideoLoop } from './BrowserVideoLoop';
 import { fakeAppleSignIn } from './fakeAppleSignIn';
 import { getBrowserFileDirectory } from './fileDirectory';
 
@@ -19,8 +18,8 @@ export function createBrowserServices({ lifecycle, timePicker }: Services): Part
     sharing: browserSharing,
     systemSettings: { open: () => Promise.resolve(alert('A phone opens its settings here.')) },
     timePicker: { ...timePicker, Picker: BrowserTimePicker },
+    deleteTemporaryFile: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
     getFileDirectory: getBrowserFileDirectory,
-    VideoLoop: BrowserVideoLoop,
     secureStorage: AsyncStorage,
     SheetTextInput: TextInput,
   };

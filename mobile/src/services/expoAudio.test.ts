@@ -1,4 +1,10 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioStatus,
+} from 'expo-audio';
+import { Platform } from 'react-native';
 
 import type { AudioFocus } from '../domain/sound';
 import { expoAudio } from './expoAudio';
@@ -6,14 +12,17 @@ import { expoAudio } from './expoAudio';
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(async () => {}),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
 
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 function mockPlayer() {
   const listeners = new Set<(status: Partial<AudioStatus>) => void>();
   const player = {
     loop: false,
+    muted: false,
     paused: true,
     play: jest.fn(),
     pause: jest.fn(),
@@ -39,7 +48,7 @@ async function startPlayer(kind: 'loop' | 'clip', focus: AudioFocus = 'mix') {
     kind === 'loop'
       ? expoAudio.playLoop('rain', focus, listener)
       : expoAudio.playClip('file:///clip.wav', focus, listener);
-  await flushPromises();
+  await jest.runAllTimersAsync();
   return { player, playback, getEvents: () => listener.mock.calls.flat() };
 }
 
@@ -51,6 +60,32 @@ it.each([
   await startPlayer('loop', focus);
 
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ interruptionMode }));
+});
+
+it.each([
+  ['mix', 1],
+  ['duck', 0],
+] as const)(
+  'after a mixing loop, a clip with the focus %s starts %i times at once',
+  async (focus, expectedCount) => {
+    (await startPlayer('loop', 'mix')).playback.stop();
+    const player = mockPlayer();
+
+    expoAudio.playClip('file:///clip.wav', focus, jest.fn());
+    await jest.advanceTimersByTimeAsync(0);
+    const startCount = player.play.mock.calls.length;
+    await jest.runAllTimersAsync();
+
+    expect([startCount, player.play.mock.calls.length]).toEqual([expectedCount, 1]);
+  },
+);
+
+it.each(['loop', 'clip'] as const)('keeps the audio session active for a %s', async (kind) => {
+  await startPlayer(kind);
+
+  expect(jest.mocked(createAudioPlayer).mock.lastCall?.[1]).toEqual({
+    keepAudioSessionActive: true,
+  });
 });
 
 it('plays a scene as a loop', async () => {
@@ -76,7 +111,7 @@ it('does not start a player that was stopped before the audio mode was set', asy
   const player = mockPlayer();
 
   expoAudio.playLoop('rain', 'mix', jest.fn()).stop();
-  await flushPromises();
+  await jest.runAllTimersAsync();
 
   expect(player.play).not.toHaveBeenCalled();
 });
@@ -118,10 +153,64 @@ it.each<[string, Partial<AudioStatus>[], string[]]>([
   expect(getEvents()).toEqual(expectedEvents);
 });
 
-it('reports a failure to set the audio mode', async () => {
+it('reports a refused audio session as an interruption', async () => {
   jest.mocked(setAudioModeAsync).mockRejectedValueOnce(new Error('Session is in use'));
 
   const { getEvents } = await startPlayer('loop');
 
-  expect(getEvents()).toEqual(['failed']);
+  expect(getEvents()).toEqual(['interrupted']);
+});
+
+it.each([
+  ['ios', [false, true]],
+  ['android', []],
+] as const)(
+  'on %s, sets the audio active %j between an interrupted exclusive loop and the next player',
+  async (platform, expectedValues) => {
+    const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+    const { player } = await startPlayer('loop', 'exclusive');
+    jest.mocked(setIsAudioActiveAsync).mockClear();
+
+    [{ playing: true }, { playing: false }].forEach(player.emitStatus);
+    await startPlayer('clip');
+    replacedPlatform.restore();
+
+    expect(jest.mocked(setIsAudioActiveAsync).mock.calls.flat()).toEqual(expectedValues);
+  },
+);
+
+describe('monitorInterruptions', () => {
+  it('reports the pause of a muted player that mixes with other audio', async () => {
+    const player = mockPlayer();
+    const onInterruption = jest.fn();
+    expoAudio.monitorInterruptions(onInterruption);
+    await jest.runAllTimersAsync();
+
+    [{ playing: true }, { playing: false }].forEach(player.emitStatus);
+
+    expect(player.muted).toBe(true);
+    expect(jest.mocked(setAudioModeAsync).mock.lastCall).toMatchObject([
+      { interruptionMode: 'mixWithOthers' },
+    ]);
+    expect(onInterruption).toHaveBeenCalledTimes(1);
+  });
+
+  it('releases its player when stopped', async () => {
+    const player = mockPlayer();
+    const stopMonitor = expoAudio.monitorInterruptions(jest.fn());
+    await jest.runAllTimersAsync();
+
+    stopMonitor();
+
+    expect(player.release).toHaveBeenCalled();
+  });
+
+  it('creates no player when stopped at once', async () => {
+    jest.mocked(createAudioPlayer).mockClear();
+
+    expoAudio.monitorInterruptions(jest.fn())();
+    await jest.runAllTimersAsync();
+
+    expect(createAudioPlayer).not.toHaveBeenCalled();
+  });
 });

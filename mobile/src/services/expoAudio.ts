@@ -1,10 +1,4 @@
-import {
-  createAudioPlayer,
-  setAudioModeAsync,
-  type AudioPlayer,
-  type AudioStatus,
-  type InterruptionMode,
-} from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
 
 import fireplace from '../../assets/ambient/fireplace.m4a';
 import keys from '../../assets/ambient/keys.m4a';
@@ -12,21 +6,21 @@ import rain from '../../assets/ambient/rain.m4a';
 import type { AmbientScene, AudioFocus } from '../domain/sound';
 import { translate } from '../locales';
 import type { AudioService, Playback, PlaybackListener } from './audio';
+import { prepareAudioSession, suspendAudioSession } from './audioSession';
 
 const LOOP_SOURCES: Record<AmbientScene, number> = { rain, fireplace, keys };
 
-const INTERRUPTION_MODES: Record<AudioFocus, InterruptionMode> = {
-  mix: 'mixWithOthers',
-  duck: 'duckOthers',
-  exclusive: 'doNotMix',
-};
-
 const END_TOLERANCE_SECONDS = 0.1;
+
+/** A clip often follows within this time, and the monitor then needs no player. */
+const MONITOR_START_DELAY_MS = 100;
+
+/** Otherwise iOS deactivates the session after one clip while the next is still loading. */
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 
 export const expoAudio: AudioService = {
   playLoop(scene, focus, listener) {
-    const player = createAudioPlayer(LOOP_SOURCES[scene]);
-    player.loop = true;
+    const player = createLoopPlayer(scene);
     return startPlayback(player, focus, listener, () => {
       if (focus !== 'exclusive') return;
       const metadata = {
@@ -36,14 +30,38 @@ export const expoAudio: AudioService = {
       player.setActiveForLockScreen(true, metadata, { isLiveStream: true });
     });
   },
-  playClip: (uri, focus, listener) => startPlayback(createAudioPlayer({ uri }), focus, listener),
+  playClip: (uri, focus, listener) =>
+    startPlayback(createAudioPlayer({ uri }, PLAYER_OPTIONS), focus, listener),
+  // expo-audio reports an interruption only by pausing a player, so a muted one has to be playing.
+  monitorInterruptions(onInterruption) {
+    let playback: Playback | undefined;
+    const timer = setTimeout(() => {
+      const player = createLoopPlayer('rain');
+      player.muted = true;
+      playback = startPlayback(
+        player,
+        'mix',
+        (event) => event === 'interrupted' && onInterruption(),
+      );
+    }, MONITOR_START_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      playback?.stop();
+    };
+  },
 };
+
+function createLoopPlayer(scene: AmbientScene): AudioPlayer {
+  const player = createAudioPlayer(LOOP_SOURCES[scene], PLAYER_OPTIONS);
+  player.loop = true;
+  return player;
+}
 
 function startPlayback(
   player: AudioPlayer,
   focus: AudioFocus,
   listener: PlaybackListener,
-  onModeSet?: () => void,
+  onSessionReady?: () => void,
 ): Playback {
   let state: 'starting' | 'playing' | 'interrupted' | 'stopped' = 'starting';
 
@@ -58,26 +76,21 @@ function startPlayback(
       state = 'interrupted';
       // On Android, this cancels the automatic resumption when audio focus returns.
       player.pause();
+      // The caller keeps an exclusive player loaded, and iOS would resume it after a call.
+      if (focus === 'exclusive') suspendAudioSession();
       listener('interrupted');
     }
   }
 
   async function play(): Promise<void> {
-    // Set for every player, because expo-video overwrites the session's options on iOS.
-    await setAudioModeAsync({
-      interruptionMode: INTERRUPTION_MODES[focus],
-      playsInSilentMode: true,
-      // The caller stops playback in the background. With `false`, expo-audio on iOS resumes
-      // on foreground even a player that disconnected headphones had paused.
-      shouldPlayInBackground: true,
-    });
+    await prepareAudioSession(focus);
     if (state === 'stopped') return;
-    onModeSet?.();
+    onSessionReady?.();
     player.play();
   }
 
   const subscription = player.addListener('playbackStatusUpdate', handleStatus);
-  play().catch(() => state !== 'stopped' && listener('failed'));
+  play().catch(() => state !== 'stopped' && listener('interrupted'));
 
   return {
     setVolume(volume) {
@@ -86,7 +99,7 @@ function startPlayback(
     stop() {
       state = 'stopped';
       subscription.remove();
-      // `pause` returns audio focus to other apps; `release` alone does not on iOS.
+      // Android releases the native player asynchronously, so it could overlap the next clip.
       player.pause();
       player.release();
     },

@@ -16,6 +16,7 @@ interface FakePlayer {
 /** Records every player. A clip plays until the test emits `finished`. */
 export class FakeAudio implements AudioService {
   readonly players: FakePlayer[] = [];
+  readonly monitors = new Set<() => void>();
 
   playLoop(scene: string, focus: AudioFocus, listener: PlaybackListener) {
     return this.createPlayback('loop', scene, focus, listener);
@@ -23,6 +24,11 @@ export class FakeAudio implements AudioService {
 
   playClip(uri: string, focus: AudioFocus, listener: PlaybackListener) {
     return this.createPlayback('clip', uri, focus, listener);
+  }
+
+  monitorInterruptions(onInterruption: () => void) {
+    this.monitors.add(onInterruption);
+    return () => void this.monitors.delete(onInterruption);
   }
 
   /** Throws if two players of `kind` overlap. */

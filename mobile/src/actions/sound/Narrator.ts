@@ -51,14 +51,20 @@ export class Narrator {
     focus: AudioFocus,
     signal: AbortSignal,
   ): Promise<void> {
-    const encouragementUri = encouragement && (await this.clips.findUri(encouragement));
-    if (encouragementUri && !signal.aborted) await this.playClip(encouragementUri, focus);
+    if (encouragement !== null) {
+      const uri = await this.clips.findUri(encouragement);
+      if (uri !== null && !signal.aborted && (await this.playClip(uri, focus)) === 'failed') {
+        await this.clips.deleteClip(encouragement);
+      }
+    }
     if (signal.aborted) return;
 
-    const uri = await this.clips.loadUri(text);
+    const cachedUri = await this.clips.findUri(text);
+    // A download can take half a minute, during which the loop must not stay lowered.
+    if (cachedUri === null && !signal.aborted) this.listener.onSpeakingChange(false);
+    const uri = cachedUri ?? (await this.clips.loadUri(text));
     if (signal.aborted) return;
-    const event = await this.playClip(uri, focus);
-    if (event === 'failed') {
+    if ((await this.playClip(uri, focus)) === 'failed') {
       await this.clips.deleteClip(text);
       throw new Error(`The player could not play ${uri}`);
     }

@@ -29,6 +29,7 @@ function createFixture(cachedTexts: string[] = []) {
     shouldPlayWhenLocked: false,
     isActive: true,
     isForeground: true,
+    isPro: true,
     ...createTask('Wipe'),
   };
   return {
@@ -135,6 +136,47 @@ describe('interruption', () => {
     },
   );
 
+  it('between two clips without a scene silences the next step', async () => {
+    const { audio, updateState, emitEvent, getClip } = createFixture();
+    await updateState({ mode: 'voice', scene: 'none' });
+    await emitEvent('clip', 'finished');
+
+    audio.monitors.forEach((reportInterruption) => reportInterruption());
+    await updateState(createTask('Rinse'));
+
+    expect(getClip()).toBeUndefined();
+    expect(audio.monitors.size).toBe(0);
+  });
+
+  it.each([
+    { mode: 'ambient' },
+    { scene: 'rain' },
+    { isActive: false },
+    { isForeground: false },
+    createTask('Rinse'),
+  ] as const)('is no longer monitored after %j', async (changes) => {
+    const { audio, updateState, emitEvent } = createFixture();
+    await updateState({ mode: 'voice', scene: 'none' });
+    await emitEvent('clip', 'finished');
+
+    await updateState(changes);
+
+    expect(audio.monitors.size).toBe(0);
+  });
+
+  it.each([
+    ['ends when the user selects Ambient', true, false],
+    ['continues when the end of Pro selects Ambient', false, true],
+  ])('%s', async (_title, isPro, expectedIsInterrupted) => {
+    const { controller, updateState, emitEvent } = createFixture();
+    await updateState({ mode: 'voice' });
+    await emitEvent('loop', 'interrupted');
+
+    await updateState({ mode: 'ambient', isPro });
+
+    expect(controller.isInterrupted.get()).toBe(expectedIsInterrupted);
+  });
+
   it('ends when the session is paused and resumed', async () => {
     const { updateState, emitEvent, getLoop } = createFixture();
     await updateState();
@@ -186,6 +228,34 @@ describe('voice', () => {
 
     await emitEvent('clip', 'finished');
     expect(getClip()?.source).toBe('Rinse');
+  });
+
+  it('raises the loop while the step downloads after its encouragement', async () => {
+    const { clips, updateState, emitEvent, getLoop } = createFixture(['Nice']);
+    clips.loadUri.mockReturnValue(new Promise(() => {}));
+    await updateState({ mode: 'voice', ...createTask('Rinse', 'Nice') });
+
+    await emitEvent('clip', 'finished');
+
+    expect(getLoop()?.volume).toBe(1);
+  });
+
+  it('deletes an unplayable encouragement and speaks the step', async () => {
+    const { clips, updateState, emitEvent, getClip } = createFixture(['Nice']);
+    await updateState({ mode: 'voice', ...createTask('Rinse', 'Nice') });
+
+    await emitEvent('clip', 'failed');
+
+    expect(clips.deleteClip).toHaveBeenCalledWith('Nice');
+    expect(getClip()?.source).toBe('Rinse');
+  });
+
+  it('sends no text to the server outside Voice', async () => {
+    const { clips, updateState } = createFixture();
+
+    await updateState({ mode: 'ambient', ...createTask('Wipe', null, ['Rinse']) });
+
+    expect(clips.loadUri).not.toHaveBeenCalled();
   });
 
   it('omits an encouragement that is not cached', async () => {

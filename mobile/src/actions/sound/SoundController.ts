@@ -6,7 +6,7 @@ import {
   type SoundSettings,
 } from '../../domain/sound';
 import type { AudioService, Playback, PlaybackEvent } from '../../services/audio';
-import { createObservable } from '../../services/observable';
+import { createObservable, type Unsubscribe } from '../../services/observable';
 import type { ClipCache } from './clipCache';
 import { Narrator, type VoiceFailure } from './Narrator';
 
@@ -16,6 +16,7 @@ export interface SoundState extends SoundSettings {
   /** True while the session is active and its screen has focus. */
   isActive: boolean;
   isForeground: boolean;
+  isPro: boolean;
   /** Identifies the step or substep, since two of them can have the same text. */
   taskKey: string;
   narration: Narration;
@@ -34,7 +35,8 @@ export class SoundController {
   private readonly narrator: Narrator;
   private state: SoundState | null = null;
   private loop: Loop | null = null;
-  private loopVolume = 1;
+  private isSpeaking = false;
+  private stopMonitor: Unsubscribe | null = null;
   private narratedTaskKey: string | null = null;
   private encouragedTaskKey: string | null = null;
 
@@ -44,7 +46,7 @@ export class SoundController {
     onVoiceFailure: (failure: VoiceFailure) => void,
   ) {
     this.narrator = new Narrator(audio, clips, {
-      onSpeakingChange: (isSpeaking) => this.setLoopVolume(isSpeaking ? LOWERED_LOOP_VOLUME : 1),
+      onSpeakingChange: (isSpeaking) => this.handleSpeakingChange(isSpeaking),
       onInterruption: () => this.handleInterruption(),
       onFailure: onVoiceFailure,
     });
@@ -54,8 +56,9 @@ export class SoundController {
   setState(state: SoundState | null): void {
     const previous = this.state;
     this.state = state;
+    // The end of Pro also changes `mode`, and must not start sound during a call.
     const isUserChange =
-      state?.mode !== previous?.mode ||
+      (state?.mode !== previous?.mode && state?.isPro === previous?.isPro) ||
       state?.scene !== previous?.scene ||
       state?.isActive !== previous?.isActive;
     if (isUserChange) this.clearInterruption();
@@ -78,6 +81,7 @@ export class SoundController {
       this.updateLoop(state);
       this.updateNarration(state);
     }
+    this.updateMonitor();
   }
 
   private updateLoop(state: SoundState): void {
@@ -87,8 +91,8 @@ export class SoundController {
     this.stopLoop();
     if (scene === 'none') return;
     const playback = this.audio.playLoop(scene, focus, (event) => this.handleLoopEvent(event));
-    playback.setVolume(this.loopVolume);
     this.loop = { scene, focus, playback };
+    this.updateLoopVolume();
   }
 
   private updateNarration(state: SoundState): void {
@@ -99,6 +103,23 @@ export class SoundController {
     this.narratedTaskKey = taskKey;
     this.encouragedTaskKey = taskKey;
     this.narrator.speak({ ...narration, encouragement }, getAudioFocus(state));
+  }
+
+  /** Without a loop, no player would notice headphones that disconnect between two clips. */
+  private updateMonitor(): void {
+    const isSilent = this.narratedTaskKey !== null && this.loop === null && !this.isSpeaking;
+    if (isSilent) {
+      this.stopMonitor ??= this.audio.monitorInterruptions(() => this.handleInterruption());
+    } else {
+      this.stopMonitor?.();
+      this.stopMonitor = null;
+    }
+  }
+
+  private handleSpeakingChange(isSpeaking: boolean): void {
+    this.isSpeaking = isSpeaking;
+    this.updateLoopVolume();
+    this.updateMonitor();
   }
 
   private handleLoopEvent(event: PlaybackEvent): void {
@@ -119,9 +140,8 @@ export class SoundController {
     this.isInterrupted.set(false);
   }
 
-  private setLoopVolume(volume: number): void {
-    this.loopVolume = volume;
-    this.loop?.playback.setVolume(volume);
+  private updateLoopVolume(): void {
+    this.loop?.playback.setVolume(this.isSpeaking ? LOWERED_LOOP_VOLUME : 1);
   }
 
   private stopNarration(): void {

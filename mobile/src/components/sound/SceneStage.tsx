@@ -27,10 +27,11 @@ export function SceneStage({ mode, isActive, playback, children }: SceneStagePro
   const { width: windowWidth } = useWindowDimensions();
   const width = Math.min(windowWidth, sizes.maxContentWidth) - 2 * spacing.screenInset;
   const { isInterrupted, replay } = playback;
+  const isPlaying = isActive && mode !== 'off' && !isInterrupted;
 
   return (
     <View style={[styles.stage, { maxHeight: width / MIN_ASPECT_RATIO }]}>
-      {scene !== 'none' && <SceneBackdrop scene={scene} isPlaying={isActive && mode !== 'off'} />}
+      {scene !== 'none' && <SceneBackdrop scene={scene} isPlaying={isPlaying} />}
       {children}
       {isActive && (isInterrupted || mode === 'voice') && (
         <View style={[styles.corner, styles.start]}>

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { acceptReceipts } from '../../../test/billing';
+import { acceptReceipts, rejectReceipts } from '../../../test/billing';
 import { openTab, pressButton, renderApp } from '../../../test/renderApp';
 import { createOpenSessionFixture, pressSessionButton } from '../../../test/session';
 import { createSignedInDevice, type TestDeviceOptions } from '../../../test/TestDevice';
@@ -81,6 +81,14 @@ it('stops the sound when the account’s screens unmount', async () => {
   expect(audio.players).toMatchObject([{ isStopped: true }]);
 });
 
+it('stops the video while the sound is interrupted', async () => {
+  const { audio } = await renderSession();
+
+  await act(async () => audio.findPlayer('loop')?.emit('interrupted'));
+
+  expect(queryVideo()).toBeNull();
+});
+
 it('restarts interrupted sound with Play sound', async () => {
   const { audio } = await renderSession();
   await act(async () => audio.findPlayer('loop')?.emit('interrupted'));
@@ -159,6 +167,32 @@ it('returns from a purchase paused, with Voice selected', async () => {
 
   expect(await findCheckedRadio('Voice')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
+it('does not ask a buyer for Pro while the purchase awaits confirmation', async () => {
+  const { device } = await renderSession();
+  rejectReceipts(device, 503, 'store_unavailable');
+  device.server.setHandler(CLIP_ROUTE, () => ({ status: 402, data: new ArrayBuffer(8) }));
+  await selectRadio('Voice');
+  await pressButton(/^Subscribe/);
+  await pressButton('Continue');
+
+  await pressButton('Resume');
+
+  expect(await screen.findByText(/^Voice isn’t available/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Continue with ambient', 'Ambient'],
+  ['Close', 'Off'],
+])('leaves the Paywall of a silent session through %s in %s', async (buttonName, expectedMode) => {
+  await renderSession({ audioDefault: 'off' });
+  await selectRadio('Voice');
+  await screen.findByText('Tidytuft Pro');
+
+  await pressButton(buttonName);
+
+  expect(await findCheckedRadio(expectedMode)).toBeOnTheScreen();
 });
 
 it('saves the scene and locked playback from Settings', async () => {
