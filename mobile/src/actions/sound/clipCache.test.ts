@@ -59,6 +59,27 @@ it('evicts the oldest clips above maxBytes', async () => {
   expect(device.files.listContents('voice', scope.accountId)).toEqual(['Soak', 'Dust']);
 });
 
+it('lists the directory once for any number of clips', async () => {
+  const { device, scope } = await createFixture();
+  const directory = device.files.getDirectory('voice', scope.accountId);
+  const listFileNames = jest.spyOn(directory, 'listFileNames');
+  jest.spyOn(device.files, 'getDirectory').mockReturnValue(directory);
+  const cache = createClipCache(scope);
+
+  for (const text of ['Wipe', 'Soak', 'Wipe']) await cache.loadUri(text);
+
+  expect(listFileNames).toHaveBeenCalledTimes(1);
+});
+
+it('downloads a clip again after the system has purged it', async () => {
+  const { device, cache } = await createFixture();
+  await cache.loadUri('Wipe');
+  device.files.directories.clear();
+  device.advanceTime(1);
+
+  expect(device.files.findContent(await cache.loadUri('Wipe'))).toBe('Wipe');
+});
+
 it('is erased with the account', async () => {
   const { scope, cache } = await createFixture();
   await cache.loadUri('Wipe');

@@ -34,10 +34,26 @@ export function createClipCache(scope: AccountScope, maxBytes = MAX_CACHE_BYTES)
   const directory = scope.services.getFileDirectory('voice', scope.accountId);
   const pendingLoads = new Map<string, Promise<string>>();
   const writeMutex = new Mutex();
+  let cachedFileNames: Set<string> | null = null;
+
+  // Listing is synchronous on a phone, and each step looks up every clip of the plan.
+  async function getFileNames(): Promise<Set<string>> {
+    if (cachedFileNames === null) {
+      const listedNames = await directory.listFileNames();
+      cachedFileNames ??= new Set(listedNames);
+    }
+    return cachedFileNames;
+  }
 
   async function findFileName(text: string): Promise<string | undefined> {
     const hash = await hashText(text);
-    return (await directory.listFileNames()).find((fileName) => fileName.startsWith(hash));
+    return [...(await getFileNames())].findLast((fileName) => fileName.startsWith(hash));
+  }
+
+  async function deleteFile(fileName: string): Promise<void> {
+    (await getFileNames()).delete(fileName);
+    // The system purges the cache directory when storage is low.
+    if ((await directory.findUri(fileName)) !== null) await directory.deleteFile(fileName);
   }
 
   async function findUri(text: string): Promise<string | null> {
@@ -46,11 +62,11 @@ export function createClipCache(scope: AccountScope, maxBytes = MAX_CACHE_BYTES)
   }
 
   async function evictOldestClips(requiredBytes: number): Promise<void> {
-    const files = (await directory.listFileNames()).map(parseFileName);
+    const files = [...(await getFileNames())].map(parseFileName);
     let totalBytes = requiredBytes;
     for (const file of files.sort((first, second) => second.savedAt - first.savedAt)) {
       totalBytes += file.byteCount;
-      if (totalBytes > maxBytes) await directory.deleteFile(file.fileName);
+      if (totalBytes > maxBytes) await deleteFile(file.fileName);
     }
   }
 
@@ -59,7 +75,9 @@ export function createClipCache(scope: AccountScope, maxBytes = MAX_CACHE_BYTES)
     const fileName = `${await hashText(text)}-${savedAt}-${content.byteLength}.${extension}`;
     await evictOldestClips(content.byteLength);
     // A write after account deletion would recreate the erased directory.
-    if (!scope.signal.aborted) await directory.writeFile(fileName, content);
+    if (scope.signal.aborted) return;
+    await directory.writeFile(fileName, content);
+    (await getFileNames()).add(fileName);
   }
 
   async function findOrDownload(text: string): Promise<string> {
@@ -82,7 +100,7 @@ export function createClipCache(scope: AccountScope, maxBytes = MAX_CACHE_BYTES)
     },
     async deleteClip(text) {
       const fileName = await findFileName(text);
-      if (fileName !== undefined) await directory.deleteFile(fileName);
+      if (fileName !== undefined) await deleteFile(fileName);
     },
   };
 }
