@@ -17,8 +17,12 @@ const PURCHASER_KEY = 'purchaserAccountId';
  * The store has one subscription for the whole device. It belongs to the purchaser: the account
  * that last started a purchase or restored one.
  */
+export function findPurchaserId(storage: KeyValueStorage): Promise<string | null> {
+  return storage.getItem(PURCHASER_KEY);
+}
+
 export async function isPurchaser(storage: KeyValueStorage, accountId: string): Promise<boolean> {
-  return (await storage.getItem(PURCHASER_KEY)) === accountId;
+  return (await findPurchaserId(storage)) === accountId;
 }
 
 export function savePurchaser(storage: KeyValueStorage, accountId: string): Promise<void> {

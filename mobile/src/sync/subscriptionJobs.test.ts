@@ -178,6 +178,19 @@ describe('two accounts on one device', () => {
     ]);
   });
 
+  it('keeps a deferred purchase with the first account after the second one cancels', async () => {
+    const { device, scope, billing } = await createBillingDevice();
+    billing.purchase.mockResolvedValueOnce({ status: 'deferred' });
+    await purchaseProduct(scope, billing, PRODUCT_ID);
+    billing.purchase.mockResolvedValueOnce({ status: 'cancelled' });
+    await purchaseProduct(await signInAsAnotherAccount(device), billing, PRODUCT_ID);
+    billing.subscription = createSubscriptionFixture();
+
+    await storeStatusJob.run(scope);
+
+    expect(readIsPro(scope)).toBe(true);
+  });
+
   it('moves the subscription on Restore', async () => {
     const { device, server, billing } = await createPendingPurchase();
     const secondScope = await signInAsAnotherAccount(device);

@@ -1,6 +1,6 @@
 import type { AccountScope } from '../../accountScope';
 import { ApiError } from '../../api/apiError';
-import { deletePurchaser, isPurchaser, savePurchaser } from '../../db/purchase';
+import { deletePurchaser, findPurchaserId, savePurchaser } from '../../db/purchase';
 import type { Purchase, StoreSubscription } from '../../domain/subscription';
 import type { BillingService } from '../../services/billing';
 import { getBillingMutex } from './billingMutex';
@@ -16,10 +16,10 @@ export function purchaseProduct(
 ): Promise<CheckoutOutcome> {
   const { settingsStorage } = scope.services;
   return getBillingMutex(scope).runExclusive(async () => {
-    const wasPurchaser = await isPurchaser(settingsStorage, scope.accountId);
+    const previousPurchaserId = await findPurchaserId(settingsStorage);
     const activeSubscription = await billing.getStatus();
     if (activeSubscription !== null) {
-      return wasPurchaser
+      return previousPurchaserId === scope.accountId
         ? submitSubscription(scope, activeSubscription, false)
         : 'alreadySubscribed';
     }
@@ -28,9 +28,10 @@ export function purchaseProduct(
     await savePurchaser(settingsStorage, scope.accountId);
     const result = await billing.purchase(productId);
     if (result.status === 'purchased') return submitSubscription(scope, result.subscription, false);
-    // An earlier deferred purchase of this account can still complete.
-    if (result.status === 'cancelled' && !wasPurchaser) {
-      await deletePurchaser(settingsStorage, scope.accountId);
+    if (result.status === 'cancelled') {
+      // A deferred purchase of the previous purchaser can still complete.
+      if (previousPurchaserId === null) await deletePurchaser(settingsStorage, scope.accountId);
+      else await savePurchaser(settingsStorage, previousPurchaserId);
     }
     return result.status;
   });
