@@ -18,11 +18,14 @@ export function applySessionEvent(
   sessionId: string,
   event: SessionEvent,
 ): Promise<Session> {
-  return scope.database.write(async (executor) => {
-    const session = await findSession(executor, sessionId);
-    if (session === null) throw new Error(`Session ${sessionId} does not exist`);
-    return saveTransition(executor, session, event, scope.services.clock.now());
-  });
+  return scope.database.write(
+    async (executor) => {
+      const session = await findSession(executor, sessionId);
+      if (session === null) throw new Error(`Session ${sessionId} does not exist`);
+      return saveTransition(executor, session, event, scope.services.clock.now());
+    },
+    (session) => session.endedAt === null,
+  );
 }
 
 /** Abandons the open session after 12 hours of inactivity, and offers its remaining steps. */

@@ -34,3 +34,20 @@ it('does not notify subscribers of a write that changes nothing', async () => {
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+it('notifies only ordinary subscribers of a minor write', async () => {
+  const { scope } = await createSignedInDevice();
+  await createRoomFixture(scope);
+  const listener = jest.fn();
+  const majorListener = jest.fn();
+  scope.database.subscribe(listener);
+  scope.database.subscribeToMajorWrites(majorListener);
+
+  await scope.database.write(
+    (executor) => executor.delete(rooms),
+    () => true,
+  );
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(majorListener).not.toHaveBeenCalled();
+});

@@ -16,19 +16,25 @@ type Operation<Result> = (executor: Executor) => Promise<Result>;
 /** Operations run one at a time, so calling `read` or `write` inside one deadlocks. */
 export interface Database {
   read: <Result>(operation: Operation<Result>) => Promise<Result>;
-  /** Runs `operation` in a transaction. */
-  write: <Result>(operation: Operation<Result>) => Promise<Result>;
-  /** Like `write`, but a series of these calls listeners at most every 500 ms. */
+  /** Runs `operation` in a transaction. `isMinor` marks a result that only screens need. */
+  write: <Result>(
+    operation: Operation<Result>,
+    isMinor?: (result: Result) => boolean,
+  ) => Promise<Result>;
+  /** A minor write. A series of these calls listeners at most every 500 ms. */
   writeThrottled: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Calls `listener` after each transaction that changed a row. */
   subscribe: (listener: () => void) => Unsubscribe;
+  /** Ignores minor writes, so that no background job competes with a session or a restore. */
+  subscribeToMajorWrites: (listener: () => void) => Unsubscribe;
   close: () => Promise<void>;
 }
 
 /** Migrates `connection` and takes ownership of it. */
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   try {
-    await connection.execute('PRAGMA journal_mode = WAL');
+    // NORMAL syncs storage at checkpoints only. A power loss, unlike a crash, can undo late commits.
+    await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
     // With the default 2 MB cache and temporary files, a bulk write spills to storage.
     await connection.execute('PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY');
     await applyMigrations(connection, MIGRATIONS);
@@ -39,6 +45,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
 
   const mutex = new Mutex();
   const totalChanges = createObservable(await getTotalChanges(connection));
+  const majorChanges = createObservable(totalChanges.get());
   const executor = drizzle(async (sql, params: SQLiteBindValue[], method) => {
     const rows = await connection.query(sql, params);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
@@ -58,10 +65,11 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
 
   return {
     read: (operation) => mutex.runExclusive(() => operation(executor)),
-    write: (operation) =>
+    write: (operation, isMinor) =>
       mutex.runExclusive(async () => {
         const result = await runInTransaction(connection, () => operation(executor));
         await publishChanges();
+        if (!isMinor?.(result)) majorChanges.set(totalChanges.get());
         return result;
       }),
     writeThrottled: (operation) =>
@@ -77,6 +85,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
         return result;
       }),
     subscribe: totalChanges.subscribe,
+    subscribeToMajorWrites: majorChanges.subscribe,
     close: () =>
       mutex.runExclusive(() => {
         cancelThrottleTimer();

@@ -1,5 +1,14 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteBindValue,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
+/** Statements with a variable number of parameters would otherwise accumulate. */
+const MAX_CACHED_STATEMENT_COUNT = 200;
+
+/** Calls must not overlap. */
 export interface SqliteConnection {
   /** Runs one or more statements that take no parameters. */
   execute: (sql: string) => Promise<void>;
@@ -16,15 +25,28 @@ export interface SqliteDriver {
 export const expoSqliteDriver: SqliteDriver = {
   async openDatabase(fileName) {
     const database = await openDatabaseAsync(fileName);
+    // Preparing and finalizing are each a round trip to native code. Closing finalizes the rest.
+    const statements = new Map<string, SQLiteStatement>();
+
+    async function clearStatements(): Promise<void> {
+      const finalizations = [...statements.values()].map((statement) => statement.finalizeAsync());
+      statements.clear();
+      // Finalizing a statement that has failed reports its error again.
+      await Promise.allSettled(finalizations);
+    }
+
     return {
       execute: (sql) => database.execAsync(sql),
       async query(sql, params) {
-        const statement = await database.prepareAsync(sql);
+        if (statements.size >= MAX_CACHED_STATEMENT_COUNT) await clearStatements();
+        const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+        statements.set(sql, statement);
         try {
           const result = await statement.executeForRawResultAsync(params);
           return await result.getAllAsync();
-        } finally {
-          await statement.finalizeAsync();
+        } catch (error) {
+          await clearStatements();
+          throw error;
         }
       },
       close: () => database.closeAsync(),

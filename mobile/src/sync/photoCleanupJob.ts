@@ -13,5 +13,5 @@ export const photoCleanupJob: BackgroundJob = {
     });
     await deleteUnreferencedFiles(scope);
   },
-  subscribe: (scope, trigger) => scope.database.subscribe(trigger),
+  subscribe: (scope, trigger) => scope.database.subscribeToMajorWrites(trigger),
 };

@@ -41,7 +41,7 @@ export const photoUploadJob: BackgroundJob = {
       await attemptUpload(scope, dueUpload);
     }
   },
-  subscribe: (scope, trigger) => scope.database.subscribe(trigger),
+  subscribe: (scope, trigger) => scope.database.subscribeToMajorWrites(trigger),
 };
 
 async function attemptUpload(scope: AccountScope, upload: PendingUpload): Promise<void> {

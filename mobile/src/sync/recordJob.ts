@@ -17,10 +17,10 @@ export async function syncRecords(scope: AccountScope): Promise<void> {
   await database.write((executor) => updateSyncState(executor, { lastSyncedAt }));
 }
 
-/** Ignores writes that queue nothing, such as a step of an open session or a pulled page. */
+/** Ignores writes that queue nothing, such as a session's start or a pulled page. */
 function subscribeToOutbox({ database, signal }: AccountScope, listener: () => void): Unsubscribe {
   let seenSequence = 0;
-  return database.subscribe(() => {
+  return database.subscribeToMajorWrites(() => {
     if (signal.aborted) return;
     void database.read(getLatestSequence).then((sequence) => {
       if (sequence <= seenSequence) return;

@@ -54,9 +54,11 @@ export const reminderJob: BackgroundJob = {
     ]);
   },
   subscribe({ accountCache, database, services }, trigger) {
-    const subscriptions = [accountCache, database, services.reminders.permission].map((source) =>
-      source.subscribe(trigger),
-    );
+    const subscriptions = [
+      accountCache.subscribe(trigger),
+      database.subscribeToMajorWrites(trigger),
+      services.reminders.permission.subscribe(trigger),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   },
 };
