@@ -49,9 +49,13 @@ test('a free user hits the limit, subscribes, hears Voice and lapses to ambient'
     await expect(getButton(page, 'Add a step')).toBeVisible();
   });
 
-  await test.step('Voice plays the server’s clip of the step over a lowered loop', async () => {
+  await test.step('the session starts with the scene’s sound and video', async () => {
     await getButton(page, 'Start').click();
     await expectPlayingAudio(page, [{ kind: 'loop', volume: 1 }]);
+    await expect(page.locator('video')).not.toHaveJSProperty('currentTime', 0);
+  });
+
+  await test.step('Voice plays the server’s clip of the step over a lowered loop', async () => {
     const clipResponse = page.waitForResponse(
       (response) =>
         response.url().endsWith('/voice/clips') && response.request().method() === 'POST',
