@@ -5,7 +5,7 @@ import { getUndoEvent, type CurrentTask } from '../../domain/currentTask';
 import type { SessionEvent, SessionState } from '../../domain/session';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { translate } from '../../locales';
-import { spacing } from '../../theme';
+import { motion, spacing } from '../../theme';
 import { Button } from '../ui';
 
 type SessionControlsProps = {
@@ -15,8 +15,6 @@ type SessionControlsProps = {
   onEvent: (event: SessionEvent) => Promise<void>;
   onExpand: () => void;
 };
-
-const DOUBLE_TAP_INTERVAL_MS = 450;
 
 export function SessionControls({
   task,
@@ -30,7 +28,7 @@ export function SessionControls({
   const undoEvent = getUndoEvent(task);
   // The second tap of a double tap lands on the next task, so the controls ignore it.
   const taskKey = [state, type, stepIndex, substepIndex].join();
-  const isReady = useHasElapsed(taskKey, DOUBLE_TAP_INTERVAL_MS);
+  const isReady = useHasElapsed(taskKey, motion.doubleTapIntervalMs);
 
   return (
     <View testID="session-controls" pointerEvents={isReady ? 'auto' : 'none'} style={styles.column}>
@@ -67,7 +65,8 @@ export function SessionControls({
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.xs },
+  // With the footer's own gap, Done has `spacing.md` of clear space above and below.
+  column: { gap: spacing.md, paddingTop: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -76,6 +76,14 @@ function PresentedModal({
 
   useAndroidBack(requestClose, isOpen);
 
+  // The library ignores a `dismiss` that precedes its first layout, and opens the sheet anyway.
+  const dismissIfClosed = useCallback(
+    (index: number) => {
+      if (index >= 0 && getIsClosed()) modalRef.current?.dismiss();
+    },
+    [getIsClosed],
+  );
+
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
     [requestClose],
@@ -97,6 +105,7 @@ function PresentedModal({
         enableContentPanningGesture={canDragContent}
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
+        onChange={dismissIfClosed}
         onDismiss={requestClose}
         containerComponent={SheetContainer}
         backdropComponent={renderBackdrop}

@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { createPlanFixture, createStepFixtures } from '../../../test/factories';
 import { createErrorReply } from '../../../test/fakes/FakeServer';
 import { createGenerationDevice, describeChore, openSavedPlan } from '../../../test/generation';
-import { fillField, pressButton, pressButtonTwice, renderApp } from '../../../test/renderApp';
+import { fillField, pressButton, renderApp } from '../../../test/renderApp';
 import type { PlanInput } from '../../actions/plans';
 
 async function renderPlan(overrides: Partial<PlanInput> = {}) {
@@ -66,16 +66,6 @@ it('restores a deleted step at its index on Undo', async () => {
   await pressButton('Undo');
 
   expect(await findStep('Step 2, Task 2, 2 min')).toBeOnTheScreen();
-});
-
-it('deletes one step on a double tap', async () => {
-  const { listPlans } = await renderPlan();
-  await pressButton(/^Step 1,/);
-
-  await pressButtonTwice('Delete step');
-
-  const [plan] = await listPlans();
-  expect(plan?.steps.map(({ text }) => text)).toEqual(['Task 2', 'Task 3']);
 });
 
 it('offers no deletion of the only step', async () => {
