@@ -68,14 +68,3 @@ export async function fillField(label: string | RegExp, text: string) {
 export async function selectOption(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
-
-/** The second press arrives after the work of the first, while its control still animates away. */
-export async function pressButtonTwice(name: string | RegExp) {
-  const { onClick } = (await screen.findByRole('button', { name })).props;
-  for (let pressIndex = 0; pressIndex < 2; pressIndex += 1) {
-    await act(async () => {
-      onClick({});
-      await new Promise(setImmediate);
-    });
-  }
-}

@@ -2,17 +2,15 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useLateGenerationOutcome } from '../../hooks/generation';
 import { translate } from '../../locales';
-import { useGetTopRoute } from '../../navigation/useGetTopRoute';
 import { useToast } from '../ui';
 
 /** Reports the outcome of a generation that was cancelled, timed out or interrupted. */
 export function LateGenerationToast(): null {
   const navigation = useNavigation();
-  const getTopRoute = useGetTopRoute();
   const showToast = useToast();
 
   function showPlan(planId: string): void {
-    const { name, params = {} } = getTopRoute() ?? {};
+    const { name, params = {} } = navigation.getState()?.routes.at(-1) ?? {};
     const isShown = name === 'PlanPreview' && 'planId' in params && params.planId === planId;
     if (!isShown) navigation.dispatch(StackActions.push('PlanPreview', { planId }));
   }
@@ -28,7 +26,7 @@ export function LateGenerationToast(): null {
       label: translate('generation.late.view'),
       onPress: () => showPlan(planId),
     };
-    const isInSession = getTopRoute()?.name === 'Session';
+    const isInSession = navigation.getState()?.routes.at(-1)?.name === 'Session';
     showToast(translate(key, { title }), isInSession ? undefined : { action });
   });
 

@@ -5,7 +5,6 @@ import { useRequiredContext } from '../../context/useRequiredContext';
 import type { Session } from '../../db/sessions';
 import { useApplySessionEvent, useStartSession } from '../../hooks/sessions';
 import { translate } from '../../locales';
-import { useGetTopRoute } from '../../navigation/useGetTopRoute';
 import { useShowSession } from '../../navigation/useShowSession';
 import { Button, Sheet, Text } from '../ui';
 import { useErrorToast } from '../useErrorToast';
@@ -30,15 +29,12 @@ export function SessionLauncherProvider({ children }: SessionLauncherProviderPro
   const startSession = useStartSession();
   const applySessionEvent = useApplySessionEvent();
   const showSession = useShowSession();
-  const getTopRoute = useGetTopRoute();
   const runWithErrorToast = useErrorToast();
   const [conflict, setConflict] = useState<Conflict | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function launchSession(source: SessionSource, options?: StartOptions): Promise<void> {
     return runWithErrorToast(async () => {
-      // The second press of a double tap can land while the session screen fades in.
-      if (getTopRoute()?.name === 'Session') return;
       const result = await startSession(source, options);
       setIsSheetOpen(result.status === 'conflict');
       if (result.status === 'conflict') setConflict({ source, openSession: result.openSession });
