@@ -3,6 +3,8 @@ import '@shopify/flash-list/jestSetup';
 
 import { setUpTests } from 'react-native-reanimated';
 
+import './failOnConsole';
+
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
