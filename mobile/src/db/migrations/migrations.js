@@ -11,6 +11,7 @@ import m0006 from './0006_add_sync_state.sql';
 import m0007 from './0007_create_photo_tombstones.sql';
 import m0008 from './0008_index_session_progress.sql';
 import m0009 from './0009_create_deferred_completions.sql';
+import m0010 from './0010_index_plan_abandonments.sql';
 
   export default {
     journal,
@@ -24,7 +25,8 @@ m0005,
 m0006,
 m0007,
 m0008,
-m0009
+m0009,
+m0010
     }
   }
   

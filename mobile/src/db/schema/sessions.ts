@@ -33,7 +33,7 @@ export const sessions = sqliteTable(
   },
   (table) => [
     index('sessions_room').on(table.roomId, table.completedOn, table.endedAt),
-    index('sessions_plan').on(table.planId, table.completedOn),
+    index('sessions_plan').on(table.planId, table.completedOn, table.endedAt),
     index('sessions_ended_at').on(table.endedAt),
     // Covers the totals and the gallery's scan, so neither reads the rows with their steps.
     index('sessions_progress').on(
