@@ -38,5 +38,5 @@ export async function finishSessionWithoutPhoto() {
   await pressSessionButton('Finish');
   await findAfterSessionEnd('All done. Want a photo?');
   await pressButton('Skip the photo');
-  await screen.findByText('You did it');
+  await screen.findByText('See my home');
 }

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, count, desc, eq, exists, isNotNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, gte, isNotNull, sql } from 'drizzle-orm';
 
-import type { LocalDate } from '../domain/localDate';
+import { getWeekStartDate, type LocalDate } from '../domain/localDate';
 import type { Executor } from './database';
 import { photos } from './schema/photos';
 import { sessions } from './schema/sessions';
@@ -10,6 +10,11 @@ import type { Session } from './sessions';
 export interface SessionTotals {
   sessionCount: number;
   minuteCount: number;
+}
+
+export interface CompletionCounts {
+  totalCount: number;
+  weekCount: number;
 }
 
 export interface GalleryEntry extends Pick<Session, 'id' | 'planTitle'> {
@@ -25,6 +30,20 @@ export async function getSessionTotals(executor: Executor): Promise<SessionTotal
     .where(isNotNull(sessions.completedOn))
     .get();
   return totals ?? { sessionCount: 0, minuteCount: 0 };
+}
+
+/** Counts all completed sessions, and those since the start of the ISO week of `today`. */
+export async function countCompletions(
+  executor: Executor,
+  today: LocalDate,
+): Promise<CompletionCounts> {
+  const isThisWeek = gte(sessions.completedOn, getWeekStartDate(today));
+  const counts = await executor
+    .select({ totalCount: count(), weekCount: sql<number>`total(${isThisWeek})` })
+    .from(sessions)
+    .where(isNotNull(sessions.completedOn))
+    .get();
+  return counts ?? { totalCount: 0, weekCount: 0 };
 }
 
 /** Returns the latest `limit` completed sessions that have a photo, newest first. */

@@ -1,4 +1,4 @@
-import { addDays, endOfDay, lightFormat, parseISO } from 'date-fns';
+import { addDays, endOfDay, lightFormat, parseISO, startOfISOWeek } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** A calendar day in the device's time zone, as `YYYY-MM-DD`. Sorts chronologically as text. */
@@ -13,6 +13,11 @@ export function toLocalDate(instant: Date | number): LocalDate {
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+/** Returns the Monday of the ISO week. */
+export function getWeekStartDate(date: LocalDate): LocalDate {
+  return toLocalDate(startOfISOWeek(parseISO(date)));
 }
 
 /** Returns 0 for a `date` after `today`. */

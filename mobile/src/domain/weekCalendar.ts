@@ -1,7 +1,6 @@
-import { parseISO, startOfISOWeek } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
-import { addLocalDays, toLocalDate, type LocalDate } from './localDate';
+import { addLocalDays, getWeekStartDate, type LocalDate } from './localDate';
 import { getWeekIndex } from './streak';
 
 const WEEKS_PER_PAGE = 12;
@@ -32,7 +31,7 @@ export function getWeekCalendar(
   pageIndex: number,
 ): WeekCalendar {
   const currentIndex = getWeekIndex(today);
-  const currentStartDate = toLocalDate(startOfISOWeek(parseISO(today)));
+  const currentStartDate = getWeekStartDate(today);
   const cleanedOffsets = new Set(
     cleanedDates.map((date) => getWeekIndex(date) - currentIndex).filter((offset) => offset <= 0),
   );

@@ -6,15 +6,16 @@ import { Text, useAnnouncement } from '../../components/ui';
 import type { Session } from '../../db/sessions';
 import { countCompletedSteps, getDurationMinutes } from '../../domain/session';
 import { translate } from '../../locales';
+import { composeCelebrationTitle } from '../../locales/composeCelebration';
 import { joinFacts } from '../../locales/format';
 
-type CelebrationHeaderProps = { session: Session };
+type CelebrationHeaderProps = { session: Session; totalCount: number };
 
 const COMPANION_HEIGHT_RATIO = 0.18;
 
-export function CelebrationHeader({ session }: CelebrationHeaderProps): ReactElement {
+export function CelebrationHeader({ session, totalCount }: CelebrationHeaderProps): ReactElement {
   const { height } = useWindowDimensions();
-  const title = translate('celebration.title');
+  const title = composeCelebrationTitle(session, totalCount);
   const result = translate('celebration.result', {
     steps: translate('common.steps', { count: countCompletedSteps(session) }),
     minutes: translate('celebration.minutes', { count: getDurationMinutes(session) }),

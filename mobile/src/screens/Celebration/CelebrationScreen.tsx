@@ -3,17 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Confetti } from '../../components/dollhouse';
-import { NewLetterRow } from '../../components/letters/NewLetterRow';
-import { PhotoComparison } from '../../components/photos/PhotoComparison';
 import { ReminderOffer } from '../../components/reminders/ReminderOffer';
 import { SessionLoader } from '../../components/session/SessionLoader';
 import { Screen } from '../../components/ui';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { CelebrationActions } from './CelebrationActions';
-import { CelebrationHeader } from './CelebrationHeader';
-import { RoomComparison } from './RoomComparison';
-import { StreakRow } from './StreakRow';
+import { CelebrationSummary } from './CelebrationSummary';
 
 export function CelebrationScreen({
   route,
@@ -39,15 +35,7 @@ export function CelebrationScreen({
             }
             contentStyle={styles.content}
           >
-            <CelebrationHeader session={session} />
-            <PhotoComparison
-              sessionId={session.id}
-              fallback={<RoomComparison session={session} />}
-            />
-            <View>
-              <StreakRow />
-              <NewLetterRow sessionId={session.id} />
-            </View>
+            <CelebrationSummary session={session} />
           </Screen>
           <Confetti />
         </View>

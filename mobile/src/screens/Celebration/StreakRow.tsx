@@ -5,6 +5,8 @@ import type { Streak } from '../../domain/streak';
 import { useStreak } from '../../hooks/useStreak';
 import { translate } from '../../locales';
 
+type StreakRowProps = { weekCount: number };
+
 function formatBest({ current, best }: Streak): string | undefined {
   if (best === 1) return undefined;
   return current === best
@@ -12,7 +14,7 @@ function formatBest({ current, best }: Streak): string | undefined {
     : translate('celebration.best', { count: best });
 }
 
-export function StreakRow(): ReactElement | null {
+export function StreakRow({ weekCount }: StreakRowProps): ReactElement | null {
   const { data: streak } = useStreak();
   if (!streak?.isActive) return null;
 
@@ -20,6 +22,9 @@ export function StreakRow(): ReactElement | null {
     <ListRow
       leading={<Icon name="sparkles" tone="highlight" />}
       title={translate('celebration.streak', { count: streak.current })}
+      subtitle={
+        weekCount > 1 ? translate('celebration.weekCount', { count: weekCount }) : undefined
+      }
       value={formatBest(streak)}
     />
   );
