@@ -37,6 +37,16 @@ it('stores generated substeps with the session and its plan', async () => {
   expect((await readPlan())?.steps[0]?.substeps).toEqual(SUBSTEPS);
 });
 
+it('sends the substeps of other steps for the safety check', async () => {
+  const { scope, server, session, readSession } = await createSession();
+  await expandStep(scope, session);
+  await applySessionEvent(scope, session.id, { type: 'done', stepIndex: 0 });
+
+  await expandStep(scope, await readSession());
+
+  expect(server.getRequests(ROUTE)[1]?.body).toMatchObject({ otherSubsteps: SUBSTEPS });
+});
+
 it('does not request substeps that the step already has', async () => {
   const { scope, server, session, readSession } = await createSession();
   await expandStep(scope, session);

@@ -38,6 +38,7 @@ async function requestSubsteps(
       title: planTitle,
       steps: steps.map(({ text, estMinutes }) => ({ text, estMinutes })),
       stepIndex,
+      otherSubsteps: steps.flatMap(({ substeps = [] }) => substeps),
     });
   } catch (error) {
     if (error instanceof ApiError) return null;

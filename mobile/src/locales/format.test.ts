@@ -1,5 +1,5 @@
 import { translate } from '.';
-import { formatLastCleaned } from './format';
+import { formatLastCleaned, preventOrphan } from './format';
 
 it.each([
   [null, 'Ready for a first clean'],
@@ -16,4 +16,12 @@ it('leaves a placeholder inside a value as text', () => {
   const options = { title: '%{stepCount} $&', stepNumber: 1, stepCount: 2 };
 
   expect(translate('sessionStart.conflictMessage', options)).toContain('%{stepCount} $&');
+});
+
+it.each([
+  ['Rinse the foam down the drain', 'Rinse the foam down the\u00A0drain'],
+  ['Open the window', 'Open the window'],
+  ['Spray it with all-purpose cleaner', 'Spray it with all-purpose cleaner'],
+])('preventOrphan formats %j as %j', (text, expectedText) => {
+  expect(preventOrphan(text)).toBe(expectedText);
 });

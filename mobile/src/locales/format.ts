@@ -11,6 +11,18 @@ import { translate } from '.';
 /** Past this age, a month and day alone could mean either of two years. */
 const MAX_DAYS_WITHOUT_YEAR = daysInYear - 60;
 
+/** Two words of this length fit one line of the largest type on the narrowest phone. */
+const MAX_JOINED_LENGTH = 14;
+
+/** Joins the last two words of a text of four or more, so its last line never holds only one. */
+export function preventOrphan(text: string): string {
+  const words = text.split(' ');
+  const ending = words.splice(-2).join('\u00A0');
+  return words.length < 2 || ending.length > MAX_JOINED_LENGTH
+    ? text
+    : [...words, ending].join(' ');
+}
+
 export function joinFacts(...facts: (string | null)[]): string {
   return facts.filter((fact) => fact !== null).join(', ');
 }

@@ -5,7 +5,7 @@ import type { CurrentTask } from '../../domain/currentTask';
 import { getTextLength } from '../../domain/text';
 import { translate } from '../../locales';
 import { getTaskText } from '../../locales/composeNarration';
-import { joinFacts } from '../../locales/format';
+import { joinFacts, preventOrphan } from '../../locales/format';
 import { spacing } from '../../theme';
 import { Text, useAnnouncement } from '../ui';
 import { OneMinuteTimer, StepEstimate } from './StepEstimate';
@@ -39,11 +39,11 @@ export function TaskView({ task, position, isRunning }: TaskViewProps): ReactEle
         variant={getTextLength(text) > MAX_LARGE_TEXT_LENGTH ? 'section' : 'step'}
         align="center"
       >
-        {text}
+        {preventOrphan(text)}
       </Text>
       {task.type !== 'step' && (
         <Text tone="secondary" align="center">
-          {task.step.text}
+          {preventOrphan(task.step.text)}
         </Text>
       )}
       {task.type === 'oneMinute' ? (

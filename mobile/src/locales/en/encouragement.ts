@@ -8,7 +8,7 @@ export const encouragement = {
   },
   next: {
     0: 'That’s one more behind you.',
-    1: 'Nice. It already looks different.',
+    1: 'Nice. On to the next small thing.',
     2: 'Good enough is exactly right.',
     3: 'You’re moving. Here’s the next bit.',
   },
@@ -16,7 +16,7 @@ export const encouragement = {
     0: 'Half of it is behind you already.',
     1: 'We’ve passed the middle. Downhill from here.',
     2: 'That’s the first half. Take a breath.',
-    3: 'Look how far you’ve come. Just a few to go.',
+    3: 'Look how far you’ve come.',
   },
   last: {
     0: 'Last one. Then you’re free.',

@@ -5,9 +5,11 @@ export const session = {
   progressLabel: 'Steps behind you',
   estimate: { one: 'About 1 minute', other: 'About %{count} minutes' },
   timerLabel: 'Step timer',
-  oneMinute: 'Just do one minute of\u00a0it',
+  oneMinute: 'Just do one minute of it',
   oneMinuteTimer: 'One minute',
   loadingSubsteps: 'Let me find the smaller pieces.',
+  consentMessage: 'Or I can split it up, by sending this plan to an AI model.',
+  consent: 'Agree and split it up',
   done: 'Done',
   finish: 'Finish',
   skip: 'Skip',
@@ -22,8 +24,9 @@ export const session = {
   quitTitle: 'Stop here?',
   quitMessage: 'Stopping is fine. We can start again whenever you like.',
   quitWithProgressMessage: {
-    one: 'You’ve done a step. Call it enough and it counts. If you quit, it won’t.',
-    other: 'You’ve done %{count} steps. Call it enough and they count. If you quit, they won’t.',
+    one: 'You’ve done a step. “That’s enough for today” makes it count. Quit just puts it away.',
+    other:
+      'You’ve done %{count} steps. “That’s enough for today” makes them count. Quit just puts them away.',
   },
   keepGoing: 'Keep going',
   skipRemaining: 'That’s enough for today',
@@ -37,7 +40,7 @@ export const session = {
     },
     expired: {
       title: 'Welcome back',
-      message: 'It’s been a while, so I put this one away. We can start fresh any time.',
+      message: 'It’s been a while, so I set this one aside. Let’s see what suits today.',
     },
     deleted: {
       title: 'This room was deleted',

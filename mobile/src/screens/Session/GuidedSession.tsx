@@ -92,7 +92,11 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
         <TaskView task={task} position={position} isRunning={isActive} />
         {outcomes.length === 0 && <BeforePhotoOffer sessionId={session.id} />}
       </View>
-      <SessionCompanion session={session} isExpanding={actions.isExpanding} />
+      <SessionCompanion
+        session={session}
+        isExpanding={actions.isExpanding}
+        onExpand={actions.expandCurrentStep}
+      />
       <InterruptionSheet
         interruption={actions.interruption}
         completedStepCount={completedStepCount}

@@ -6,10 +6,18 @@ import type { Session } from '../../db/sessions';
 import { getCurrentTask } from '../../domain/currentTask';
 import { selectEncouragement } from '../../domain/encouragement';
 import { getTextLength } from '../../domain/text';
+import { usePreferences } from '../../hooks/account';
+import { useIsPro } from '../../hooks/subscription';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { translate } from '../../locales';
 import { getTaskText } from '../../locales/composeNarration';
+import { SubstepConsentOffer } from './SubstepConsentOffer';
 
-type SessionCompanionProps = { session: Session; isExpanding: boolean };
+type SessionCompanionProps = {
+  session: Session;
+  isExpanding: boolean;
+  onExpand: () => Promise<void>;
+};
 
 /** Below this height, a task of this length leaves no space for the encouragement. */
 const SHORT_WINDOW_HEIGHT = 700;
@@ -18,15 +26,24 @@ const LONG_TASK_LENGTH = 140;
 export function SessionCompanion({
   session,
   isExpanding,
+  onExpand,
 }: SessionCompanionProps): ReactElement | null {
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isPro = useIsPro();
+  const isOnline = useIsOnline();
+  const { hasAiConsent } = usePreferences();
+  const task = getCurrentTask(session);
+
   if (session.state === 'paused') {
     return <CompanionMessage pose="idle" message={translate('session.pausedMessage')} />;
   }
   if (isExpanding) {
     return <CompanionMessage pose="thinking" message={translate('session.loadingSubsteps')} />;
   }
-  const isLongTask = getTextLength(getTaskText(getCurrentTask(session))) > LONG_TASK_LENGTH;
+  if (task.type === 'oneMinute' && isPro && isOnline && !hasAiConsent) {
+    return <SubstepConsentOffer onConsent={onExpand} />;
+  }
+  const isLongTask = getTextLength(getTaskText(task)) > LONG_TASK_LENGTH;
   if (isShortWindow && isLongTask) return null;
   const message = translate(`encouragement.${selectEncouragement(session)}`);
   return <CompanionMessage pose="sweeping" message={message} />;

@@ -263,6 +263,18 @@ describe('substeps', () => {
     expect(await screen.findByText('Just do one minute of it')).toBeOnTheScreen();
   });
 
+  it('asks a Pro user for consent before it requests substeps', async () => {
+    const { app, server } = await renderSession({}, { account: { isPro: true } });
+    const substeps = ['Find a cloth', 'Wet it'];
+    server.setHandler('POST /plans/substeps', () => ({ status: 200, data: { substeps } }));
+    await act(() => updatePreferences(app.getScope(), { hasAiConsent: false }));
+    await pressSessionButton('Make it smaller');
+
+    await pressButton('Agree and split it up');
+
+    expect(await screen.findByRole('heading', { name: 'Find a cloth' })).toBeOnTheScreen();
+  });
+
   it('accepts Done while the server is still answering', async () => {
     const { server } = await renderSession({}, { account: { isPro: true } });
     server.setHandler('POST /plans/substeps', () => new Promise(() => {}));
@@ -296,6 +308,19 @@ describe('celebration', () => {
 
     await screen.findByText('Week 1 of your streak');
     expect(await screen.findByRole('img', { name: 'Kitchen, sparkling' })).toBeOnTheScreen();
+  });
+
+  it('counts the chores of the current week', async () => {
+    const { device, scope } = await createSignedInDevice();
+    const planId = await createPlanFixture(scope, { steps: createStepFixtures(1) });
+    await completeSessionFixture(scope, planId, '2027-01-10T10:00');
+    await completeSessionFixture(scope, planId, '2027-01-11T10:00');
+    await startSessionFixture(scope, planId);
+    await renderApp(device);
+
+    await finishSessionWithoutPhoto();
+
+    expect(await screen.findByText('2 chores this week')).toBeOnTheScreen();
   });
 
   it('leads to Home', async () => {

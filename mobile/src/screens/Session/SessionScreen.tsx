@@ -11,20 +11,26 @@ import { GuidedSession } from './GuidedSession';
 const ENDING_DELAY_MS = 800;
 
 export function SessionScreen({ route, navigation }: StackScreenProps<'Session'>): ReactElement {
+  const showHome = (): void => navigation.popTo('Tabs', { screen: 'Home' });
+
   return (
-    <SessionLoader sessionId={route.params.sessionId} onLeave={() => navigation.popToTop()}>
-      {(session) => <LoadedSession session={session} navigation={navigation} />}
+    <SessionLoader sessionId={route.params.sessionId} onLeave={showHome}>
+      {(session) => (
+        <LoadedSession session={session} navigation={navigation} onShowHome={showHome} />
+      )}
     </SessionLoader>
   );
 }
 
-type LoadedSessionProps = Pick<StackScreenProps<'Session'>, 'navigation'> & { session: Session };
+type LoadedSessionProps = Pick<StackScreenProps<'Session'>, 'navigation'> & {
+  session: Session;
+  onShowHome: () => void;
+};
 
-function LoadedSession({ session, navigation }: LoadedSessionProps): ReactElement {
+function LoadedSession({ session, navigation, onShowHome }: LoadedSessionProps): ReactElement {
   const { id: sessionId, state, outcomes, steps } = session;
   const hasDelayElapsed = useHasElapsed(state, ENDING_DELAY_MS);
   const shouldCelebrate = state === 'completed' && hasDelayElapsed;
-  const leaveScreen = (): void => navigation.popToTop();
 
   useEffect(() => {
     if (shouldCelebrate) navigation.replace('AfterPhoto', { sessionId });
@@ -32,7 +38,7 @@ function LoadedSession({ session, navigation }: LoadedSessionProps): ReactElemen
 
   if (state === 'abandoned' && hasDelayElapsed) {
     const reason = outcomes.length === steps.length ? 'skipped' : 'expired';
-    return <SessionEnding reason={reason} onLeave={leaveScreen} />;
+    return <SessionEnding reason={reason} onLeave={onShowHome} />;
   }
-  return <GuidedSession session={session} onLeave={leaveScreen} />;
+  return <GuidedSession session={session} onLeave={() => navigation.popToTop()} />;
 }
