@@ -20,6 +20,7 @@ export function createSavedPlan(title: string, overrides: Partial<SavedPlan> = {
     totalMinutes: 7,
     recurrenceDays: null,
     lastCompletedOn: null,
+    lastAbandonedOn: null,
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, lte, max, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, max, sql } from 'drizzle-orm';
 
 import { getLatestValidDate, toLocalDate, type LocalDate } from '../domain/localDate';
 import { createPlanCandidates, type PlanCandidate, type SavedPlan } from '../domain/planCandidates';
@@ -11,15 +11,19 @@ import { plans } from './schema/plans';
 import { sessions } from './schema/sessions';
 
 /** Aggregates the steps in SQL, so their JSON never crosses the native bridge. */
-function listSavedPlans(executor: Executor, today: LocalDate): Promise<SavedPlan[]> {
+async function listSavedPlans(executor: Executor, today: LocalDate): Promise<SavedPlan[]> {
   const lastCompletedOn = executor
     .select({ value: max(sessions.completedOn) })
     .from(sessions)
     .where(
       and(eq(sessions.planId, plans.id), lte(sessions.completedOn, getLatestValidDate(today))),
     );
+  const lastAbandonedAt = executor
+    .select({ value: max(sessions.endedAt) })
+    .from(sessions)
+    .where(and(eq(sessions.planId, plans.id), isNull(sessions.completedOn)));
 
-  return executor
+  const rows = await executor
     .select({
       id: plans.id,
       roomId: plans.roomId,
@@ -29,10 +33,15 @@ function listSavedPlans(executor: Executor, today: LocalDate): Promise<SavedPlan
       stepCount: sql<number>`json_array_length(${plans.steps})`,
       totalMinutes: sql<number>`(select sum(value ->> 'estMinutes') from json_each(${plans.steps}))`,
       lastCompletedOn: sql<LocalDate | null>`${lastCompletedOn}`,
+      lastAbandonedAt: sql<number | null>`${lastAbandonedAt}`,
     })
     .from(plans)
     .where(eq(plans.isDraft, false))
     .orderBy(desc(plans.createdAt), plans.id);
+  return rows.map(({ lastAbandonedAt: timestamp, ...plan }) => ({
+    ...plan,
+    lastAbandonedOn: timestamp === null ? null : toLocalDate(timestamp),
+  }));
 }
 
 export async function listPlanCandidates(

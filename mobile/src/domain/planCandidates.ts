@@ -22,7 +22,11 @@ export interface SavedPlan extends Recurrence {
   starterId: string | null;
   stepCount: number;
   totalMinutes: number;
+  /** The latest day on which a session of this plan was quit, wholly skipped or expired. */
+  lastAbandonedOn: LocalDate | null;
 }
+
+type HistoryField = 'lastCompletedOn' | 'lastAbandonedOn';
 
 /** A saved plan, or a starter plan in a room that has no copy of it. */
 export interface PlanCandidate extends Omit<SavedPlan, 'id' | 'roomId'> {
@@ -32,6 +36,8 @@ export interface PlanCandidate extends Omit<SavedPlan, 'id' | 'roomId'> {
   keywords: string[];
   /** True for a starter plan, or its copy, that is not written for this room's type. */
   isGeneric: boolean;
+  /** False once a copy is completed, which shows that the plan applies to this home. */
+  isSituational: boolean;
 }
 
 function createSavedCandidate(room: CandidateRoom, plan: SavedPlan): PlanCandidate {
@@ -43,13 +49,14 @@ function createSavedCandidate(room: CandidateRoom, plan: SavedPlan): PlanCandida
     room,
     keywords: starterPlan?.keywords ?? [],
     isGeneric: starterPlan !== null && starterPlan.roomType !== room.icon,
+    isSituational: starterPlan?.isSituational === true && plan.lastCompletedOn === null,
   };
 }
 
 function createStarterCandidate(
   room: CandidateRoom,
   plan: StarterPlan,
-  lastCompletedOn: LocalDate | null,
+  history: Pick<SavedPlan, HistoryField>,
 ): PlanCandidate {
   return {
     key: `${room.id}/${plan.id}`,
@@ -61,32 +68,39 @@ function createStarterCandidate(
     stepCount: plan.steps.length,
     totalMinutes: getTotalMinutes(plan.steps),
     recurrenceDays: null,
-    lastCompletedOn,
+    ...history,
     isGeneric: plan.roomType !== room.icon,
+    isSituational: plan.isSituational ?? false,
   };
 }
 
-/** Maps a starter plan's id to the latest completion of its copies, in any room. */
-function mapStarterCompletions(plans: SavedPlan[]): Map<string, LocalDate> {
+/** Maps a starter plan's id to the latest `field` of its copies, in any room. */
+function mapLatestDates(plans: SavedPlan[], field: HistoryField): Map<string, LocalDate> {
   const dates = new Map<string, LocalDate>();
-  for (const { starterId, lastCompletedOn } of plans) {
-    if (starterId === null || lastCompletedOn === null) continue;
-    if (lastCompletedOn > (dates.get(starterId) ?? '')) dates.set(starterId, lastCompletedOn);
+  for (const { starterId, [field]: date } of plans) {
+    if (starterId === null || date === null) continue;
+    if (date > (dates.get(starterId) ?? '')) dates.set(starterId, date);
   }
   return dates;
 }
 
 /** Returns each room's saved plans, followed by its remaining starter plans. */
 export function createPlanCandidates(rooms: CandidateRoom[], plans: SavedPlan[]): PlanCandidate[] {
-  const completions = mapStarterCompletions(plans);
+  const completions = mapLatestDates(plans, 'lastCompletedOn');
+  const abandonments = mapLatestDates(plans, 'lastAbandonedOn');
+  const plansByRoomId = new Map(rooms.map(({ id }): [string, SavedPlan[]] => [id, []]));
+  for (const plan of plans) plansByRoomId.get(plan.roomId)?.push(plan);
   return rooms.flatMap((room) => {
-    const savedPlans = plans.filter((plan) => plan.roomId === room.id);
+    const savedPlans = plansByRoomId.get(room.id) ?? [];
     const copiedIds = new Set(savedPlans.map((plan) => plan.starterId));
     const starterPlans = listStarterPlans(room.icon).filter(({ id }) => !copiedIds.has(id));
     return [
       ...savedPlans.map((plan) => createSavedCandidate(room, plan)),
       ...starterPlans.map((plan) =>
-        createStarterCandidate(room, plan, completions.get(plan.id) ?? null),
+        createStarterCandidate(room, plan, {
+          lastCompletedOn: completions.get(plan.id) ?? null,
+          lastAbandonedOn: abandonments.get(plan.id) ?? null,
+        }),
       ),
     ];
   });

@@ -5,6 +5,8 @@ import type { RoomType } from './roomType';
 export interface StarterPlan extends PlanContent {
   id: string;
   roomType: RoomType;
+  /** True if the plan needs something that many homes lack, such as a tub or a slow drain. */
+  isSituational?: boolean;
   /** Search terms in addition to the title. */
   keywords: string[];
 }

@@ -49,7 +49,10 @@ describe.each(['UTC', 'America/Los_Angeles', 'Pacific/Auckland'])(
         expected: { current: 1, best: 3, lastCountedWeek: '2027-W05', isActive: true },
       },
     ])('counts $cleanedDates on $today', ({ cleanedDates, today, expected }) => {
-      expect(calculateStreak(cleanedDates, today)).toEqual(expected);
+      expect(calculateStreak(cleanedDates, today)).toEqual({
+        ...expected,
+        lastCleanedOn: cleanedDates.at(-1) ?? null,
+      });
     });
   },
 );

@@ -6,6 +6,7 @@ import { getLatestValidDate, type LocalDate } from './localDate';
 export interface Streak {
   current: number;
   best: number;
+  lastCleanedOn: LocalDate | null;
   /** An ISO week such as `2026-W53`. */
   lastCountedWeek: string | null;
   /** False once a whole week has passed since `lastCountedWeek`. */
@@ -20,6 +21,10 @@ export function getWeekIndex(date: LocalDate): number {
   return Math.floor((Date.parse(date) / millisecondsInDay + EPOCH_WEEKDAY_OFFSET) / daysInWeek);
 }
 
+export function isStreakActive(lastCleanedOn: LocalDate, today: LocalDate): boolean {
+  return getWeekIndex(lastCleanedOn) >= getWeekIndex(today) - 1;
+}
+
 export function formatIsoWeek(date: LocalDate): string {
   return format(parseISO(date), "RRRR-'W'II");
 }
@@ -29,7 +34,7 @@ export function calculateStreak(cleanedDates: LocalDate[], today: LocalDate): St
   const validDates = cleanedDates.filter((date) => date <= latestValidDate).sort();
   const lastDate = validDates.at(-1);
   if (lastDate === undefined) {
-    return { current: 0, best: 0, lastCountedWeek: null, isActive: false };
+    return { current: 0, best: 0, lastCleanedOn: null, lastCountedWeek: null, isActive: false };
   }
 
   const weekIndexes = new Set(validDates.map(getWeekIndex));
@@ -43,7 +48,8 @@ export function calculateStreak(cleanedDates: LocalDate[], today: LocalDate): St
   return {
     current,
     best,
+    lastCleanedOn: lastDate,
     lastCountedWeek: formatIsoWeek(lastDate),
-    isActive: getWeekIndex(lastDate) >= getWeekIndex(today) - 1,
+    isActive: isStreakActive(lastDate, today),
   };
 }

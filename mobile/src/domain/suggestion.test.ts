@@ -13,7 +13,7 @@ function rankPlans({ rooms = [createCandidateRoom('kitchen')], plans = [], ...in
   return rankSuggestions({
     candidates: createPlanCandidates(rooms, plans),
     today: TODAY,
-    lastCleanedOn: input.today ?? TODAY,
+    lastCleanedOn: addLocalDays(input.today ?? TODAY, -1),
     mood: null,
     availableMinutes: null,
     ...input,
@@ -133,6 +133,53 @@ describe('recurrence', () => {
 
     expect(secondOrder).toEqual(firstOrder);
   });
+});
+
+describe('an abandoned plan', () => {
+  it.each([
+    [TODAY, false],
+    ['2027-01-10', true],
+  ])('of %s ranks first, if it recurs: %s', (lastAbandonedOn, expected) => {
+    const plans = [createSavedPlan('Mop', { recurrenceDays: 7, lastAbandonedOn })];
+    const rooms = [createCandidateRoom('kitchen'), createCandidateRoom('bathroom')];
+
+    expect(getFirstSuggestion({ rooms, plans }).title === 'Mop').toBe(expected);
+  });
+
+  it('is not offered again in another room', () => {
+    const rooms = [createCandidateRoom('kitchen', TODAY), createCandidateRoom('generic', null)];
+    const copy = { starterId: 'five-things', totalMinutes: 2, lastAbandonedOn: TODAY };
+
+    const suggestions = rankPlans({
+      rooms,
+      plans: [createSavedPlan('Five things', copy)],
+      mood: 1,
+    });
+
+    expect(suggestions.at(-1)?.title).toBe('Five things');
+  });
+});
+
+it.each([
+  [TODAY, 3],
+  ['2027-01-12', 7],
+  ['2027-01-06', 3],
+])('after a clean on %s selects the plan of %i minutes', (lastCleanedOn, totalMinutes) => {
+  const plans = [3, 7].map((count) => createSavedPlan(`${count} minutes`, { totalMinutes: count }));
+
+  expect(getFirstSuggestion({ lastCleanedOn, plans })).toMatchObject({ totalMinutes });
+});
+
+it('never leads with a starter plan that the home may have no use for', () => {
+  const rooms = [createCandidateRoom('bathroom')];
+
+  const titles = DATES.map((today) => getFirstSuggestion({ rooms, today }).title);
+
+  expect(titles).not.toContain('Help a slow drain');
+});
+
+it.each([null, 2, 5] as const)('offers a second chore as a bonus at mood %s', (mood) => {
+  expect(getFirstSuggestion({ lastCleanedOn: TODAY, mood }).reason).toBe('cleanedToday');
 });
 
 it('prefers the room that has been idle longest', () => {

@@ -1,48 +1,18 @@
 import { countDaysSince, type LocalDate } from './localDate';
-import type { Mood } from './mood';
 import { removeRepeatedStarters, type CandidateRoom, type PlanCandidate } from './planCandidates';
 import { hasIntervalElapsed } from './recurrence';
-import { getWeekIndex } from './streak';
+import { getTimeBudget, type BudgetInput, type BudgetReason, type TimeBudget } from './timeBudget';
 
-export const AVAILABLE_MINUTES = [2, 5, 15, 30] as const;
-
-export interface RankingInput {
+export interface RankingInput extends BudgetInput {
   candidates: PlanCandidate[];
-  today: LocalDate;
-  /** The latest completion in any room. */
-  lastCleanedOn: LocalDate | null;
-  mood: Mood | null;
-  availableMinutes: number | null;
 }
 
-type BudgetReason = 'availableTime' | 'longAbsence' | 'lowMood' | 'highMood' | 'firstClean';
-
-export type SuggestionReason = BudgetReason | 'recurrence' | 'idleRoom' | 'savedPlan' | 'default';
+type SuggestionReason =
+  BudgetReason | 'recurrence' | 'idleRoom' | 'ownPlan' | 'completedBefore' | 'default';
 
 export interface Suggestion extends PlanCandidate {
   reason: SuggestionReason;
 }
-
-interface TimeBudget {
-  targetMinutes: number;
-  maxMinutes: number;
-  reason: BudgetReason | null;
-}
-
-const DEFAULT_BUDGET: TimeBudget = { targetMinutes: 7, maxMinutes: Infinity, reason: null };
-const FIRST_CLEAN_BUDGET: TimeBudget = {
-  ...DEFAULT_BUDGET,
-  targetMinutes: 2,
-  reason: 'firstClean',
-};
-const LONG_ABSENCE_BUDGET: TimeBudget = { targetMinutes: 2, maxMinutes: 2, reason: 'longAbsence' };
-const MOOD_BUDGETS: Record<Mood, TimeBudget> = {
-  1: { targetMinutes: 2, maxMinutes: 2, reason: 'lowMood' },
-  2: { targetMinutes: 3, maxMinutes: 5, reason: 'lowMood' },
-  3: { targetMinutes: 7, maxMinutes: 15, reason: null },
-  4: { targetMinutes: 12, maxMinutes: 30, reason: 'highMood' },
-  5: { targetMinutes: 22, maxMinutes: Infinity, reason: 'highMood' },
-};
 
 /** Score weights. `ownPlan` exceeds `dailyJitter`, so jitter alone never displaces an own plan. */
 const WEIGHTS = {
@@ -51,27 +21,18 @@ const WEIGHTS = {
   ownPlan: 26,
   dailyJitter: 12,
   genericStarter: -6,
+  situationalStarter: -30,
   /** Per factor of two between a plan's duration and the target. */
   durationMismatch: -9,
   recentCompletion: -60,
   completionToday: -1000,
+  /** Exceeds `recurrence` plus `ownPlan`, so a plan that was just quit or skipped makes way for another. */
+  recentAbandonment: -150,
 };
 
 /** A room idle for this long gets half of `roomIdleTime`, and a completion this old no penalty. */
 const IDLE_DAY_COUNT = 7;
-
-function getTimeBudget({ today, lastCleanedOn, mood, availableMinutes }: RankingInput): TimeBudget {
-  if (availableMinutes !== null) {
-    const targetMinutes = mood === 1 || mood === 2 ? availableMinutes / 2 : availableMinutes;
-    return { targetMinutes, maxMinutes: availableMinutes, reason: 'availableTime' };
-  }
-  // The condition under which the streak is inactive and Home says "Welcome back".
-  if (lastCleanedOn !== null && getWeekIndex(lastCleanedOn) < getWeekIndex(today) - 1) {
-    return LONG_ABSENCE_BUDGET;
-  }
-  if (mood !== null) return MOOD_BUDGETS[mood];
-  return lastCleanedOn === null ? FIRST_CLEAN_BUDGET : DEFAULT_BUDGET;
-}
+const ABANDONMENT_DAY_COUNT = 3;
 
 function countIdleDays({ lastCleanedOn, createdOn }: CandidateRoom, today: LocalDate): number {
   if (lastCleanedOn !== null) return countDaysSince(lastCleanedOn, today);
@@ -87,23 +48,29 @@ function hashToFraction(text: string): number {
   return (hash >>> 0) / 2 ** 32;
 }
 
+/** Returns 1 on `date`, falling linearly to 0 after `dayCount` days. */
+function getRecency(date: LocalDate | null, today: LocalDate, dayCount: number): number {
+  return date === null ? 0 : Math.max(0, 1 - countDaysSince(date, today) / dayCount);
+}
+
 function scoreHistory(candidate: PlanCandidate, today: LocalDate): number {
   if (hasIntervalElapsed(candidate, today)) return WEIGHTS.recurrence;
-  if (candidate.lastCompletedOn === null) return 0;
-  const dayCount = countDaysSince(candidate.lastCompletedOn, today);
-  if (dayCount === 0) return WEIGHTS.completionToday;
-  return WEIGHTS.recentCompletion * Math.max(0, 1 - dayCount / IDLE_DAY_COUNT);
+  const recency = getRecency(candidate.lastCompletedOn, today, IDLE_DAY_COUNT);
+  return recency === 1 ? WEIGHTS.completionToday : WEIGHTS.recentCompletion * recency;
 }
 
 function scoreCandidate(candidate: PlanCandidate, budget: TimeBudget, today: LocalDate): number {
   const idleDayCount = countIdleDays(candidate.room, today);
   return (
     scoreHistory(candidate, today) +
+    WEIGHTS.recentAbandonment *
+      getRecency(candidate.lastAbandonedOn, today, ABANDONMENT_DAY_COUNT) +
     WEIGHTS.roomIdleTime * (idleDayCount / (idleDayCount + IDLE_DAY_COUNT)) +
     WEIGHTS.durationMismatch * Math.abs(Math.log2(candidate.totalMinutes / budget.targetMinutes)) +
     // A copy of a starter plan gets no bonus, or the first few would exclude all the others.
     WEIGHTS.ownPlan * Number(candidate.starterId === null) +
     WEIGHTS.genericStarter * Number(candidate.isGeneric) +
+    WEIGHTS.situationalStarter * Number(candidate.isSituational) +
     WEIGHTS.dailyJitter * hashToFraction(today + candidate.title)
   );
 }
@@ -115,10 +82,11 @@ function getReason(
 ): SuggestionReason {
   if (budget.reason === 'longAbsence' || budget.reason === 'lowMood') return budget.reason;
   if (hasIntervalElapsed(candidate, today)) return 'recurrence';
-  if (budget.reason === 'firstClean' && candidate.source.type === 'plan') return 'savedPlan';
+  if (budget.reason === 'firstClean' && candidate.starterId === null) return 'ownPlan';
   if (budget.reason !== null) return budget.reason;
   if (countIdleDays(candidate.room, today) >= IDLE_DAY_COUNT) return 'idleRoom';
-  return candidate.source.type === 'plan' ? 'savedPlan' : 'default';
+  if (candidate.starterId === null) return 'ownPlan';
+  return candidate.lastCompletedOn === null ? 'default' : 'completedBefore';
 }
 
 /** Returns at most `limit` candidates that fit the time budget, best first. */

@@ -10,9 +10,13 @@ import {
 import { expandStep } from '../actions/substeps';
 import { DATABASE_QUERY_KEY } from '../context/AccountProvider';
 import { findOpenSession, findRemainderOffer, findSession, type Session } from '../db/sessions';
+import { isRemainderOffered } from '../domain/remainderOffer';
 import type { SessionEvent } from '../domain/session';
 import { useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useToday } from './useToday';
+
+const OPEN_SESSION_KEY = ['openSession'];
 
 function getSessionKey(sessionId: string): string[] {
   return ['session', sessionId];
@@ -23,11 +27,15 @@ export function useSession(sessionId: string): UseQueryResult<Session | null> {
 }
 
 export function useOpenSession(): UseQueryResult<Session | null> {
-  return useDatabaseQuery(['openSession'], findOpenSession);
+  return useDatabaseQuery(OPEN_SESSION_KEY, findOpenSession);
 }
 
 export function useRemainderOffer(): UseQueryResult<Session | null> {
-  return useDatabaseQuery(['remainderOffer'], findRemainderOffer);
+  const today = useToday();
+  return useDatabaseQuery(['remainderOffer', today], async (executor) => {
+    const session = await findRemainderOffer(executor);
+    return session && isRemainderOffered(session, today) ? session : null;
+  });
 }
 
 export function useDismissRemainderOffer(): () => Promise<void> {
@@ -48,6 +56,10 @@ export function useApplySessionEvent(): (id: string, event: SessionEvent) => Pro
     const session = await applyEvent(sessionId, event);
     // The next step renders from the persisted result, without waiting for the refetch.
     queryClient.setQueryData([DATABASE_QUERY_KEY, ...getSessionKey(sessionId)], session);
+    // Home refetches only on focus, and until then would offer to resume an ended session.
+    if (session.endedAt !== null) {
+      queryClient.setQueryData([DATABASE_QUERY_KEY, ...OPEN_SESSION_KEY], null);
+    }
     return session;
   };
 }

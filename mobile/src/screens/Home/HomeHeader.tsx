@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { getHouseStateName } from '../../components/dollhouse';
 import { ScreenHeader } from '../../components/ui';
 import type { HouseState } from '../../domain/houseState';
+import type { LocalDate } from '../../domain/localDate';
 import type { Streak } from '../../domain/streak';
+import { useToday } from '../../hooks/useToday';
 import { translate } from '../../locales';
+import { composeHomeSubtitle } from '../../locales/composeHomeSubtitle';
 import { StreakChip } from './StreakChip';
 
 type HomeHeaderProps = {
@@ -14,18 +17,19 @@ type HomeHeaderProps = {
   isRestoring: boolean;
 };
 
-function getSubtitle({ houseState, streak, hasRooms, isRestoring }: HomeHeaderProps): string {
+function getSubtitle({ streak, hasRooms, isRestoring }: HomeHeaderProps, today: LocalDate): string {
   if (isRestoring) return translate('backup.restoreSubtitle');
   if (!hasRooms) return translate('home.noRoomsSubtitle');
-  if (!streak.isActive && streak.best > 0) return translate('home.welcomeBack');
-  return translate(`home.stateSubtitles.${houseState}`);
+  return composeHomeSubtitle(streak.lastCleanedOn, today);
 }
 
 export function HomeHeader(props: HomeHeaderProps): ReactElement {
+  const today = useToday();
+
   return (
     <ScreenHeader
       title={getHouseStateName(props.houseState)}
-      subtitle={getSubtitle(props)}
+      subtitle={getSubtitle(props, today)}
       trailing={!props.isRestoring && <StreakChip streak={props.streak} />}
     />
   );

@@ -8,7 +8,7 @@ import { useTodayCheckIn } from '../../hooks/checkIns';
 import { useOpenSession, useRemainderOffer } from '../../hooks/sessions';
 import { useRankingInput } from '../../hooks/suggestions';
 import type { TabRoutes } from '../../navigation/routes';
-import { sizes } from '../../theme';
+import { sizes, typography } from '../../theme';
 import { CheckInRow } from './CheckInRow';
 import { RemainderOfferRow } from './RemainderOfferRow';
 import { ResumeRow } from './ResumeRow';
@@ -16,6 +16,8 @@ import { SuggestionRow } from './SuggestionRow';
 import { SuggestionSheet } from './SuggestionSheet';
 
 type HomeRowsProps = { hasRooms: boolean };
+
+const SUGGESTION_ROW_HEIGHT = sizes.row + typography.caption.lineHeight;
 
 /** The check-in, and the one row that starts or resumes a session in one tap. */
 export function HomeRows({ hasRooms }: HomeRowsProps): ReactElement {
@@ -31,7 +33,7 @@ export function HomeRows({ hasRooms }: HomeRowsProps): ReactElement {
   if (queries.some((query) => query.isLoadingError)) return <QueryFallback queries={queries} />;
   if (!rankingInput.data || queries.some((query) => query.isPending)) {
     // Reserves the rows' height, so the house is not resized when they load.
-    return <View style={{ height: hasRooms ? 2 * sizes.row : sizes.row }} />;
+    return <View style={{ height: sizes.row + (hasRooms ? SUGGESTION_ROW_HEIGHT : 0) }} />;
   }
 
   return (

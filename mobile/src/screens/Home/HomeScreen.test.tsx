@@ -58,7 +58,7 @@ it('shows the best streak and a welcome back once the streak is inactive', async
   await renderApp(device);
 
   expect(await screen.findByText('Best: 2 weeks')).toBeOnTheScreen();
-  expect(screen.getByText(/^Welcome back/)).toBeOnTheScreen();
+  expect(screen.getByText('Welcome back. Nothing to catch up on')).toBeOnTheScreen();
 });
 
 it('resumes an open session at its current step', async () => {

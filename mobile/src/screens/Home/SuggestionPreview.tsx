@@ -8,6 +8,7 @@ import { getHouseState } from '../../domain/houseState';
 import type { LocalDate } from '../../domain/localDate';
 import type { Suggestion } from '../../domain/suggestion';
 import { translate } from '../../locales';
+import { composeSuggestionReason, formatSuggestionFacts } from '../../locales/composeSuggestion';
 import { joinFacts } from '../../locales/format';
 import { radii, spacing } from '../../theme';
 
@@ -20,20 +21,15 @@ type SuggestionPreviewProps = {
 
 const IMAGE_WIDTH = 56;
 
-/** "Kitchen, 6 min" */
-export function formatSuggestionFacts({ room, totalMinutes }: Suggestion): string {
-  return joinFacts(room.name, translate('common.minutes', { count: totalMinutes }));
-}
-
 /** The companion's reason, above the suggested chore. */
 export function SuggestionPreview({
   suggestion,
   today,
   trailing,
 }: SuggestionPreviewProps): ReactElement {
-  const message = translate(
-    suggestion ? `suggestion.reasons.${suggestion.reason}` : 'suggestion.newChoreMessage',
-  );
+  const message = suggestion
+    ? composeSuggestionReason(suggestion, today)
+    : translate('suggestion.newChoreMessage');
 
   return (
     <View style={styles.preview}>

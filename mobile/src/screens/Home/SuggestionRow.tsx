@@ -4,7 +4,7 @@ import { StartButton } from '../../components/starterPlans/StartButton';
 import { ListRow, RowIcon } from '../../components/ui';
 import { rankSuggestions, type RankingInput } from '../../domain/suggestion';
 import { translate } from '../../locales';
-import { formatSuggestionFacts } from './SuggestionPreview';
+import { composeShortReason, formatSuggestionFacts } from '../../locales/composeSuggestion';
 import { useStartSuggestion } from './useStartSuggestion';
 
 type SuggestionRowProps = { rankingInput: RankingInput; onPress: () => void };
@@ -16,12 +16,14 @@ export function SuggestionRow({ rankingInput, onPress }: SuggestionRowProps): Re
 
   const { title } = suggestion;
   const facts = formatSuggestionFacts(suggestion);
+  const reason = composeShortReason(suggestion, rankingInput.today);
   return (
     <ListRow
       leading={<RowIcon name="flash-outline" />}
       title={title}
       subtitle={facts}
-      accessibilityLabel={translate('suggestion.rowLabel', { title, facts })}
+      caption={reason}
+      accessibilityLabel={translate('suggestion.rowLabel', { title, facts, reason })}
       onPress={onPress}
       trailing={<StartButton planTitle={title} onPress={() => startSuggestion(suggestion)} />}
     />

@@ -1,7 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button, SegmentedControl, Sheet } from '../../components/ui';
-import { AVAILABLE_MINUTES, rankSuggestions, type RankingInput } from '../../domain/suggestion';
+import { rankSuggestions, type RankingInput } from '../../domain/suggestion';
+import { AVAILABLE_MINUTES } from '../../domain/timeBudget';
 import { translate } from '../../locales';
 import { SuggestionPreview } from './SuggestionPreview';
 import { useStartSuggestion } from './useStartSuggestion';
@@ -19,26 +20,27 @@ export function SuggestionSheet({
 }: SuggestionSheetProps): ReactElement {
   const startSuggestion = useStartSuggestion();
   const [{ availableMinutes, index }, setSelection] = useState(INITIAL_SELECTION);
+  const [{ wasOpen, hasOpened }, setVisibility] = useState({ wasOpen: false, hasOpened: false });
+  // The selection resets on opening, because the content stays visible while the sheet closes.
+  if (isOpen !== wasOpen) {
+    setVisibility({ wasOpen: isOpen, hasOpened: true });
+    if (isOpen) setSelection(INITIAL_SELECTION);
+  }
   const suggestions = useMemo(
-    () => (isOpen ? rankSuggestions({ ...rankingInput, availableMinutes }) : []),
-    [isOpen, rankingInput, availableMinutes],
+    () => (hasOpened ? rankSuggestions({ ...rankingInput, availableMinutes }) : []),
+    [hasOpened, rankingInput, availableMinutes],
   );
   const suggestion = suggestions[index % suggestions.length];
 
-  function closeSheet(): void {
-    onClose();
-    setSelection(INITIAL_SELECTION);
-  }
-
   function startSelection(): Promise<void> {
-    closeSheet();
+    onClose();
     return startSuggestion(suggestion);
   }
 
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={closeSheet}
+      onClose={onClose}
       title={translate('suggestion.title')}
       footer={
         <>

@@ -58,6 +58,15 @@ it('offers a two-minute chore after a month away', async () => {
   expect(await screen.findByText('Kitchen, 2 min')).toBeOnTheScreen();
 });
 
+it('says why on Home', async () => {
+  const { device, scope } = await createSignedInDevice();
+  await createRoomFixture(scope);
+
+  await renderApp(device);
+
+  expect(await screen.findByText('A small place to start')).toBeOnTheScreen();
+});
+
 it('opens the suggestion when a reminder is tapped', async () => {
   const device = await renderWithPlans();
   await screen.findByText('One mug');
