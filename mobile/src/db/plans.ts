@@ -3,6 +3,7 @@ import { and, count, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-o
 import type { Executor } from './database';
 import { plans } from './schema/plans';
 import { sessions } from './schema/sessions';
+import { tombstones } from './schema/syncState';
 
 export type Plan = typeof plans.$inferSelect;
 
@@ -27,4 +28,14 @@ export function listRoomPlans(executor: Executor, roomId: string): Promise<PlanS
 
 export async function findPlan(executor: Executor, planId: string): Promise<Plan | null> {
   return (await executor.select().from(plans).where(eq(plans.id, planId)).get()) ?? null;
+}
+
+/** True if a plan has this id, or had it before its deletion. */
+export async function isPlanIdUsed(executor: Executor, planId: string): Promise<boolean> {
+  const tombstone = await executor
+    .select()
+    .from(tombstones)
+    .where(and(eq(tombstones.kind, 'plan'), eq(tombstones.recordId, planId)))
+    .get();
+  return tombstone !== undefined || (await findPlan(executor, planId)) !== null;
 }
