@@ -10,6 +10,7 @@ const preferencesSchema = v.object({
   shouldPlayWhenLocked: v.optional(v.boolean(), false),
   appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
   hasAiConsent: v.optional(v.boolean(), false),
+  unsentChoreText: v.optional(v.string(), ''),
   isStepTimerEnabled: v.optional(v.boolean(), false),
   /** The session whose celebration offered reminders. */
   reminderOfferSessionId: v.optional(v.nullable(v.string()), null),

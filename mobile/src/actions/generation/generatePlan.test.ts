@@ -106,6 +106,24 @@ it('replays a request while the cached quota is exhausted', async () => {
   expect(await listPlans()).toMatchObject([{ isDraft: true }]);
 });
 
+it('replays a later request while an earlier one keeps failing', async () => {
+  const { device, scope, server, requestPlan, listPlans } = await createContext();
+  server.isReachable = false;
+  await requestPlan({ text: 'failing chore' });
+  device.advanceTime(1);
+  await requestPlan({ text: 'wipe stovetop' });
+  server.isReachable = true;
+  server.setHandler(GENERATE_ROUTE, ({ body }) =>
+    body.text === 'failing chore'
+      ? createErrorReply(500, 'server_error')
+      : { status: 200, data: GENERATED_PLAN },
+  );
+
+  await expect(generationJob.run(scope)).rejects.toMatchObject({ code: 'server_error' });
+
+  await waitFor(async () => expect(await listPlans()).toHaveLength(1));
+});
+
 it('stores nothing for a room that was deleted during the generation', async () => {
   const context = await createContext();
   const controller = new AbortController();

@@ -129,6 +129,25 @@ it('closes after the discard is confirmed', async () => {
   await waitFor(() => expect(screen.queryByLabelText('Chore')).toBeNull());
 });
 
+it('keeps the typed text across a kill', async () => {
+  const { app } = await renderWithChore();
+
+  await app.restart();
+  await pressButton('Add a chore');
+
+  expect(await screen.findByLabelText('Chore')).toHaveDisplayValue('wipe stovetop');
+});
+
+it('opens empty after the text was discarded', async () => {
+  await renderWithChore();
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  await pressButton('Add a chore');
+
+  expect(await screen.findByLabelText('Chore')).toHaveDisplayValue('');
+});
+
 it('adds a suggested room with one tap and plans for it', async () => {
   const { device, server } = await createSignedInDevice();
   new FakePlanEndpoint(server);

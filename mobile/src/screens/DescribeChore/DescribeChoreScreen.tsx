@@ -18,6 +18,7 @@ import { GenerationNotice } from './GenerationNotice';
 import { QuickStartList } from './QuickStartList';
 import { RoomPicker } from './RoomPicker';
 import { ThinkingScreen } from './ThinkingScreen';
+import { useChoreText } from './useChoreText';
 import { useOpenLimitPaywall } from './useOpenLimitPaywall';
 
 export function DescribeChoreScreen({
@@ -30,7 +31,7 @@ export function DescribeChoreScreen({
     (planId) => navigation.replace('PlanPreview', { planId }),
     openPaywall,
   );
-  const [text, setText] = useState('');
+  const [text, setText] = useChoreText();
   const [selectedRoomId, setSelectedRoomId] = useState(route.params?.roomId ?? null);
   const [isTextSubmitted, setIsTextSubmitted] = useState(false);
   const [isRoomSubmitted, setIsRoomSubmitted] = useState(false);
