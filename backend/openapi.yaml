@@ -830,6 +830,13 @@ paths:
       operationId: deletePhoto
       description: Delete the photo in the slot. Idempotent.
       parameters:
+      - in: query
+        name: roomId
+        schema:
+          type: string
+          format: uuid
+        description: Records the removal even if the slot is empty, so older uploads
+          have no effect.
       - in: path
         name: session_id
         schema:
@@ -844,6 +851,15 @@ paths:
           - after
           - before
         required: true
+      - in: query
+        name: updatedAt
+        schema:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+        description: Unix time in milliseconds. The request has no effect if the slot's
+          version is as late or later. Without it, the request supersedes that version.
       tags:
       - sessions
       security:
@@ -851,6 +867,12 @@ paths:
       responses:
         '204':
           description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: validation_error
         '401':
           content:
             application/json:
@@ -1699,6 +1721,12 @@ components:
     PhotoRecord:
       type: object
       properties:
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The later version wins.
         sessionId:
           type: string
           format: uuid
@@ -1713,6 +1741,7 @@ components:
       - key
       - sessionId
       - slot
+      - updatedAt
     PhotoSlot:
       enum:
       - before
@@ -1728,6 +1757,18 @@ components:
         roomId:
           type: string
           format: uuid
+        key:
+          type: string
+          format: uuid
+          description: Identifies the content. The default is a new key.
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Unix time in milliseconds. The request has no effect if the
+            slot's version is as late or later. Without it, the request supersedes
+            that version.
       required:
       - file
       - roomId
@@ -2352,7 +2393,7 @@ components:
         key:
           type: string
           format: uuid
-          description: Differs for every upload.
+          description: The key of the uploaded content.
       required:
       - key
     TemplateNumber:

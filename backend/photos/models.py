@@ -18,7 +18,7 @@ class Photo(models.Model):
     session_id = models.UUIDField()
     room_id = models.UUIDField()
     slot = models.CharField(max_length=6, choices=PhotoSlot)
-    # Identifies the content: every upload has a new key.
+    # Identifies the content: a replacement has a new key.
     key = models.UUIDField()
     file = models.FileField(max_length=255, db_index=True)
     thumbnail = models.FileField(max_length=255, db_index=True)

@@ -17,18 +17,27 @@ from common.outbound import release_database_connection
 from common.storage import convert_storage_errors, get_user_directory
 from photos.images import normalize_image
 from photos.models import Photo, PhotoSize
-from sync.records import delete_room_records, is_room_deleted, save_photo_record
+from sync.photo_records import save_photo_record
+from sync.records import delete_room_records, is_room_deleted
 
 
 def store_photo(
-    *, user: User, session_id: UUID, slot: str, room_id: UUID, file: IO[bytes]
+    *,
+    user: User,
+    session_id: UUID,
+    slot: str,
+    room_id: UUID,
+    file: IO[bytes],
+    key: UUID | None = None,
+    updated_at: int | None = None,
 ) -> Photo:
-    """Replace the photo in `slot`. A refused upload leaves the previous photo unchanged."""
+    """Replace the photo in `slot`. A refused or superseded upload leaves the slot unchanged."""
     check_room_not_deleted(user=user, room_id=room_id)
     release_database_connection()
     image = normalize_image(file)
-    key = uuid4()
-    path_prefix = f"{get_user_directory(user.id)}/photos/{key}"
+    # Not the client's `key`: a repeated upload must not overwrite the stored files.
+    file_id = uuid4()
+    path_prefix = f"{get_user_directory(user.id)}/photos/{file_id}"
     saved_paths: list[str] = []
     try:
         # Written before the transaction, so that slow storage does not hold the user's lock.
@@ -40,12 +49,13 @@ def store_photo(
             session_id=session_id,
             slot=slot,
             room_id=room_id,
-            key=key,
+            key=key or file_id,
             file=saved_paths[0],
             thumbnail=saved_paths[1],
             byte_count=len(image.full) + len(image.thumbnail),
         )
-        _replace_photo(photo)
+        if not _replace_photo(photo, updated_at):
+            schedule_file_deletion(saved_paths)
     except ApiError:
         schedule_file_deletion(saved_paths)
         raise
@@ -72,12 +82,28 @@ def read_photo(*, photo: Photo, size: str) -> bytes:
 
 
 @transaction.atomic
-def delete_photo(*, user: User, session_id: UUID, slot: str) -> None:
+def delete_photo(
+    *,
+    user: User,
+    session_id: UUID,
+    slot: str,
+    room_id: UUID | None = None,
+    updated_at: int | None = None,
+) -> None:
     lock_user(user)
     photos = Photo.objects.filter(user=user, session_id=session_id, slot=slot)
-    if photo := photos.first():
+    room_id = photos.values_list("room_id", flat=True).first() or room_id
+    if room_id is None or is_room_deleted(user=user, room_id=room_id):
+        return
+    if save_photo_record(
+        user=user,
+        session_id=session_id,
+        slot=slot,
+        room_id=room_id,
+        key=None,
+        updated_at=updated_at,
+    ):
         _delete_photos(photos)
-        _record_photo_key(photo, None)
 
 
 @transaction.atomic
@@ -93,26 +119,26 @@ def check_room_not_deleted(*, user: User, room_id: UUID) -> None:
 
 
 @transaction.atomic
-def _replace_photo(photo: Photo) -> None:
+def _replace_photo(photo: Photo, updated_at: int | None) -> bool:
+    """Return False if the slot's version supersedes `updated_at`."""
     user = lock_user(photo.user)
     check_room_not_deleted(user=user, room_id=photo.room_id)
+    if not save_photo_record(
+        user=user,
+        session_id=photo.session_id,
+        slot=photo.slot,
+        room_id=photo.room_id,
+        key=photo.key,
+        updated_at=updated_at,
+    ):
+        return False
     photos = Photo.objects.filter(user=user)
     _delete_photos(photos.filter(session_id=photo.session_id, slot=photo.slot))
     stored_byte_count = photos.aggregate(total=Sum("byte_count", default=0))["total"]
     if stored_byte_count + photo.byte_count > settings.PHOTO_STORAGE_LIMIT_BYTES:
         raise ApiError(ErrorCode.STORAGE_LIMIT_EXCEEDED)
     photo.save()
-    _record_photo_key(photo, photo.key)
-
-
-def _record_photo_key(photo: Photo, key: UUID | None) -> None:
-    save_photo_record(
-        user=photo.user,
-        session_id=photo.session_id,
-        slot=photo.slot,
-        room_id=photo.room_id,
-        key=key,
-    )
+    return True
 
 
 def _delete_photos(photos: QuerySet[Photo]) -> None:

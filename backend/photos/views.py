@@ -16,7 +16,12 @@ from common.negotiation import IgnoreAcceptNegotiation
 from common.requests import validate_body
 from common.schema import AUTHENTICATION_ERRORS, BODY_ERRORS, describe_errors
 from photos.models import PhotoSlot
-from photos.serializers import PhotoQuerySerializer, PhotoUploadSerializer, StoredPhotoSerializer
+from photos.serializers import (
+    PhotoQuerySerializer,
+    PhotoRemovalSerializer,
+    PhotoUploadSerializer,
+    StoredPhotoSerializer,
+)
 from photos.services import delete_photo, delete_room, get_photo, read_photo, store_photo
 
 
@@ -84,11 +89,20 @@ class PhotoView(APIView):
 
     @extend_schema(
         operation_id="deletePhoto",
-        responses={204: None, **describe_errors(*AUTHENTICATION_ERRORS, ErrorCode.NOT_FOUND)},
+        parameters=[PhotoRemovalSerializer],
+        responses={
+            204: None,
+            **describe_errors(
+                *AUTHENTICATION_ERRORS, ErrorCode.VALIDATION_ERROR, ErrorCode.NOT_FOUND
+            ),
+        },
     )
     def delete(self, request: Request, session_id: UUID, slot: str) -> Response:
         """Delete the photo in the slot. Idempotent."""
-        delete_photo(user=get_request_user(request), session_id=session_id, slot=slot)
+        query = PhotoRemovalSerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        user = get_request_user(request)
+        delete_photo(**query.validated_data, user=user, session_id=session_id, slot=slot)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

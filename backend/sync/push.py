@@ -10,7 +10,8 @@ from common.exception_handler import flatten_errors
 from photos.models import PhotoSlot
 from sync import limits
 from sync.models import RecordKind
-from sync.records import RecordBatch, RecordData, get_photo_record_id, open_record_batch
+from sync.photo_records import get_photo_record_id
+from sync.records import RecordBatch, RecordData, open_record_batch
 from sync.serializers.records import PushedRecordsSerializer
 
 
@@ -103,13 +104,10 @@ def _find_refusal_code(batch: RecordBatch, change: Change) -> RefusalCode | None
 
 
 def _supersedes_stored_record(batch: RecordBatch, change: Change) -> bool:
+    if change.data is not None:
+        return not batch.is_superseded(change.kind, change.record_id, change.data["updatedAt"])
     stored = batch.find_record(change.kind, change.record_id)
-    if stored is None:
-        return True
-    if stored.data is None:
-        return False
-    # At equal updatedAt the stored version stays, here and on every device that pulls it.
-    return change.data is None or change.data["updatedAt"] > stored.data["updatedAt"]
+    return stored is None or stored.data is not None
 
 
 def _apply_change(batch: RecordBatch, change: Change) -> None:

@@ -26,6 +26,13 @@ class RecordBatch:
     def find_record(self, kind: str, record_id: str) -> SyncedRecord | None:
         return self._records.get((kind, record_id))
 
+    def is_superseded(self, kind: str, record_id: str, updated_at: int) -> bool:
+        """At equal `updated_at` the stored version stays, here and on every device."""
+        stored = self.find_record(kind, record_id)
+        return stored is not None and (
+            stored.data is None or updated_at <= stored.data["updatedAt"]
+        )
+
     def put_record(
         self, kind: str, record_id: str, data: RecordData | None, room_id: UUID | None = None
     ) -> None:
@@ -70,20 +77,6 @@ def get_sync_state(user: User) -> SyncState:
         return state
     with transaction.atomic():
         return SyncState.objects.get_or_create(user=lock_user(user))[0]
-
-
-def get_photo_record_id(session_id: UUID | str, slot: str) -> str:
-    return f"{session_id}:{slot}"
-
-
-def save_photo_record(
-    *, user: User, session_id: UUID, slot: str, room_id: UUID, key: UUID | None
-) -> None:
-    """A `key` of None records that the photo was removed."""
-    record_id = get_photo_record_id(session_id, slot)
-    data = {"sessionId": str(session_id), "slot": slot, "key": str(key) if key else None}
-    with open_record_batch(user, [record_id]) as batch:
-        batch.put_record(RecordKind.PHOTO, record_id, data, room_id)
 
 
 def delete_room_records(*, user: User, room_id: UUID) -> None:

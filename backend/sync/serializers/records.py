@@ -122,7 +122,7 @@ class LetterRecordSerializer(RecordSerializer):
     createdAt = MillisecondsField()
 
 
-class PhotoRecordSerializer(serializers.Serializer[Any]):
+class PhotoRecordSerializer(RecordSerializer):
     sessionId = serializers.UUIDField()
     slot = serializers.ChoiceField(PhotoSlot.choices)
     key = serializers.UUIDField(allow_null=True, help_text="Null after the photo was removed.")

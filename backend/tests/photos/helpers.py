@@ -21,9 +21,11 @@ def decode_image(content):
     return Image.open(BytesIO(content))
 
 
-def upload_photo(client, content=None, *, url=PHOTO_URL, room_id=ROOM_ID, name="photo.jpg"):
+def upload_photo(
+    client, content=None, *, url=PHOTO_URL, room_id=ROOM_ID, name="photo.jpg", **parts
+):
     file = SimpleUploadedFile(name, encode_image() if content is None else content, "image/jpeg")
-    return client.post(url, {"file": file, "roomId": str(room_id)}, format="multipart")
+    return client.post(url, {"file": file, "roomId": str(room_id), **parts}, format="multipart")
 
 
 def list_stored_paths():

@@ -77,8 +77,8 @@ export function startSession(
       now,
     );
     if (source.type === 'remainder')
-      await inheritBeforePhoto(executor, sessionId, source.sessionId);
-    else await claimStagedPhoto(executor, sessionId, content);
+      await inheritBeforePhoto(executor, sessionId, source.sessionId, now);
+    else await claimStagedPhoto(executor, sessionId, content, now);
     await setRemainderOffer(executor, null);
     return { status: 'started', sessionId };
   });

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { PhotoAddress, PhotoSize } from '../domain/photo';
 import { ApiError } from './apiError';
-import type { PhotoUploadRequest, StoredPhoto } from './generated';
+import type { DeletePhotoData, PhotoUploadRequest, StoredPhoto } from './generated';
 
 const TRANSFER_TIMEOUT_MS = 90_000;
 
@@ -14,10 +14,12 @@ function getPhotoPath({ sessionId, slot }: PhotoAddress): string {
 export async function uploadPhoto(
   client: AxiosInstance,
   address: PhotoAddress,
-  { file, roomId }: PhotoUploadRequest,
+  { file, roomId, key, updatedAt }: Required<PhotoUploadRequest>,
 ): Promise<string> {
   const body = new FormData();
   body.append('roomId', roomId);
+  body.append('key', key);
+  body.append('updatedAt', String(updatedAt));
   body.append('file', file);
   const response = await client.postForm<StoredPhoto>(getPhotoPath(address), body, {
     timeout: TRANSFER_TIMEOUT_MS,
@@ -48,6 +50,7 @@ export async function downloadPhoto(
 export async function deleteRemotePhoto(
   client: AxiosInstance,
   address: PhotoAddress,
+  params: Required<DeletePhotoData['query']>,
 ): Promise<void> {
-  await client.delete(getPhotoPath(address));
+  await client.delete(getPhotoPath(address), { params });
 }

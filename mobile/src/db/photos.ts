@@ -2,13 +2,17 @@ import { and, count, eq, gte, not, notInArray, sql, type SQL } from 'drizzle-orm
 
 import { MAX_UPLOAD_ATTEMPTS, type PhotoAddress, type PhotoSlot } from '../domain/photo';
 import type { Executor } from './database';
-import { pendingUploads, photos, stagedPhotos } from './schema/photos';
+import { pendingUploads, photos, photoVersions, stagedPhotos } from './schema/photos';
 import { remainderOffers, sessions } from './schema/sessions';
+import { getNextVersion } from './syncedRecords';
 
 export type Photo = typeof photos.$inferSelect;
 export type SessionPhoto = Photo & { hasUploadFailed: boolean };
 export type SessionPhotos = Partial<Record<PhotoSlot, SessionPhoto>>;
-export type PendingUpload = typeof pendingUploads.$inferSelect & { roomId: string };
+export type PendingUpload = typeof pendingUploads.$inferSelect & {
+  roomId: string;
+  updatedAt: number;
+};
 
 // `crossJoin` fixes the join order in this file. SQLite would otherwise scan every session.
 const IS_UPLOADABLE = and(
@@ -52,8 +56,16 @@ export async function setPhoto(
   executor: Executor,
   { sessionId, slot }: PhotoAddress,
   fileId: string | null,
+  now: number,
 ): Promise<void> {
   await discardPhoto(executor, { sessionId, slot });
+  await executor
+    .insert(photoVersions)
+    .values({ sessionId, slot, updatedAt: now })
+    .onConflictDoUpdate({
+      target: [photoVersions.sessionId, photoVersions.slot],
+      set: { updatedAt: getNextVersion(photoVersions.updatedAt, now) },
+    });
   // The new row takes a new id, so the result of an upload in flight cannot acknowledge it.
   await executor.insert(pendingUploads).values({ sessionId, slot, fileId });
   if (fileId === null) return;
@@ -108,21 +120,18 @@ export async function countFailedUploads(executor: Executor): Promise<number> {
   return (await query.where(HAS_FAILED).get())?.uploadCount ?? 0;
 }
 
-/** Queues every photo whose file is on this device, for a server restored from a backup. */
-export async function requeueLocalPhotos(executor: Executor): Promise<void> {
-  await executor.run(sql`
-    insert or replace into ${pendingUploads} (session_id, slot, file_id)
-    select session_id, slot, file_id from ${photos} where has_local_file`);
-}
-
 export async function listRetryableUploads(executor: Executor): Promise<PendingUpload[]> {
   const rows = await executor
-    .select({ upload: pendingUploads, roomId: sessions.roomId })
+    .select({ upload: pendingUploads, roomId: sessions.roomId, updatedAt: photoVersions.updatedAt })
     .from(pendingUploads)
     .innerJoin(sessions, IS_UPLOADABLE)
+    .innerJoin(
+      photoVersions,
+      and(eq(photoVersions.sessionId, sessions.id), eq(photoVersions.slot, pendingUploads.slot)),
+    )
     .where(not(HAS_FAILED))
     .orderBy(pendingUploads.id);
-  return rows.map(({ upload, roomId }) => ({ ...upload, roomId }));
+  return rows.map(({ upload, roomId, updatedAt }) => ({ ...upload, roomId, updatedAt }));
 }
 
 /** Dequeues `upload` and stores the server's `key`, unless the slot has changed since. */

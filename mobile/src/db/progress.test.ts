@@ -25,7 +25,9 @@ it.each([0, 89_999, 90_000, 150_000, 3_600_000])(
 it('leaves an open session out of the totals and the gallery', async () => {
   const { scope } = await createSignedInDevice();
   const sessionId = await createOpenSessionFixture(scope, { doneCount: 1 });
-  await scope.database.write((executor) => setPhoto(executor, { sessionId, slot: 'before' }, 'a'));
+  await scope.database.write((executor) =>
+    setPhoto(executor, { sessionId, slot: 'before' }, 'a', 1),
+  );
 
   expect(await scope.database.read(getSessionTotals)).toEqual({ sessionCount: 0, minuteCount: 0 });
   expect(await scope.database.read((executor) => listGalleryEntries(executor, 5))).toEqual([]);
@@ -37,7 +39,7 @@ it('lists the newest sessions that have photos, once each, up to the limit', asy
   for (const date of ['2027-01-05', '2027-01-04', '2027-01-06']) {
     const sessionId = await completeSessionFixture(scope, planId, `${date}T10:00`);
     for (const slot of ['before', 'after'] as const) {
-      await scope.database.write((executor) => setPhoto(executor, { sessionId, slot }, slot));
+      await scope.database.write((executor) => setPhoto(executor, { sessionId, slot }, slot, 1));
     }
   }
   await completeSessionFixture(scope, planId, '2027-01-07T10:00');

@@ -53,13 +53,14 @@ export async function claimStagedPhoto(
   executor: Executor,
   sessionId: string,
   { planId, roomId }: { planId: string; roomId: string },
+  now: number,
 ): Promise<void> {
   const isCandidate = or(eq(stagedPhotos.planId, planId), matchUnassigned(roomId));
   const query = executor.select().from(stagedPhotos).where(isCandidate);
   const photo = await query.orderBy(desc(stagedPhotos.createdAt)).get();
   if (photo === undefined) return;
   await executor.delete(stagedPhotos).where(isCandidate);
-  await setPhoto(executor, { sessionId, slot: 'before' }, photo.fileId);
+  await setPhoto(executor, { sessionId, slot: 'before' }, photo.fileId, now);
 }
 
 /** Gives a session the before photo of the expired session that it continues. */
@@ -67,9 +68,10 @@ export async function inheritBeforePhoto(
   executor: Executor,
   sessionId: string,
   expiredSessionId: string,
+  now: number,
 ): Promise<void> {
   const { before } = await findSessionPhotos(executor, expiredSessionId);
-  if (before) await setPhoto(executor, { sessionId, slot: 'before' }, before.fileId);
+  if (before) await setPhoto(executor, { sessionId, slot: 'before' }, before.fileId, now);
 }
 
 /** Spares rooms with an unresolved generation, whose draft will take the photo. */

@@ -1,10 +1,15 @@
-import { getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, inArray, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { Executor } from './database';
 import { enqueueChange, removeChanges } from './outbox';
 import { rooms } from './schema/rooms';
 import { tombstones } from './schema/syncState';
 import { SYNCED_TABLES, type DeletableKind, type RecordKind, type SyncedRow } from './syncedTables';
+
+/** An edit must supersede the version that it was made on, even if the clock is behind. */
+export function getNextVersion(updatedAt: Column, now: number): SQL {
+  return sql`max(${now}, ${updatedAt} + 1)`;
+}
 
 /** Inserts or replaces a synced record, and queues it in the outbox. */
 export async function saveRecord<Kind extends RecordKind>(
@@ -20,8 +25,7 @@ export async function saveRecord<Kind extends RecordKind>(
     .values(row)
     .onConflictDoUpdate({
       target: table.id,
-      // An edit must supersede the version that it was made on, even if the clock is behind.
-      set: { ...row, updatedAt: sql`max(${now}, ${table.updatedAt} + 1)` },
+      set: { ...row, updatedAt: getNextVersion(table.updatedAt, now) },
     });
   await enqueueChange(executor, { kind, recordId: row.id, operation: 'save' });
 }

@@ -1,6 +1,6 @@
 import type { Executor } from '../db/database';
 import { enqueueEverything } from '../db/outbox';
-import { requeueLocalPhotos } from '../db/photos';
+import { requeuePhotos } from '../db/pulledPhotos';
 import { getSyncState, updateSyncState } from '../db/syncState';
 
 /**
@@ -12,6 +12,6 @@ export async function adoptEpoch(executor: Executor, epoch: string): Promise<boo
   if (previousEpoch === epoch) return false;
   await updateSyncState(executor, { epoch, cursor: 0 });
   await enqueueEverything(executor);
-  if (previousEpoch !== null) await requeueLocalPhotos(executor);
+  if (previousEpoch !== null) await requeuePhotos(executor);
   return true;
 }

@@ -7,7 +7,7 @@ import { createErrorReply } from '../../test/fakes/FakeServer';
 import { CAMERA_PHOTO, createHistoryDevice, LIBRARY_PHOTO } from '../../test/photos';
 import { pickPhoto, removePhoto } from '../actions/photos/edits';
 import { deleteRoom } from '../actions/rooms';
-import { requeueLocalPhotos } from '../db/photos';
+import { requeuePhotos } from '../db/pulledPhotos';
 import { photoCleanupJob } from './photoCleanupJob';
 import { photoUploadJob } from './photoUploadJob';
 
@@ -189,7 +189,7 @@ it('uploads local photos again after a server restore', async () => {
   const { scope, server } = await createQueuedUpload();
   await photoUploadJob.run(scope);
 
-  await scope.database.write(requeueLocalPhotos);
+  await scope.database.write(requeuePhotos);
   await photoUploadJob.run(scope);
 
   expect(server.getRequests(UPLOAD_ROUTE)).toHaveLength(2);

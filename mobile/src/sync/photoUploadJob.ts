@@ -64,12 +64,14 @@ async function attemptUpload(scope: AccountScope, upload: PendingUpload): Promis
 
 /** Returns the server's key, or null after a removal. */
 async function sendChange(scope: AccountScope, upload: PendingUpload): Promise<string | null> {
-  if (upload.fileId === null) {
-    await deleteRemotePhoto(scope.api, upload);
+  const { fileId, roomId, updatedAt } = upload;
+  if (fileId === null) {
+    await deleteRemotePhoto(scope.api, upload, { roomId, updatedAt });
     return null;
   }
-  const fileName = getPhotoFileName(upload.fileId, 'full');
+  const fileName = getPhotoFileName(fileId, 'full');
   const file = await getPhotoDirectory(scope).findUploadPart(fileName, 'image/jpeg');
   if (file === null) throw new Error(`Photo file ${fileName} does not exist`);
-  return uploadPhoto(scope.api, upload, { file, roomId: upload.roomId });
+  // With `fileId` as the key, a pull identifies this device's file even if the response is lost.
+  return uploadPhoto(scope.api, upload, { file, roomId, key: fileId, updatedAt });
 }

@@ -4,10 +4,9 @@ import {
   createRoomFixture,
   startSessionFixture,
 } from '../../test/factories';
-import { createPullPage } from '../../test/fakes/pullPage';
+import { createPullPage, SYNC_EPOCH } from '../../test/fakes/pullPage';
 import { createPlanRecord, createRoomRecord, setPullPage } from '../../test/pulledRecords';
 import { createSignedInDevice } from '../../test/TestDevice';
-import type { AccountScope } from '../accountScope';
 import { deleteRoom } from '../actions/rooms';
 import { listLetters } from '../db/letters';
 import { findSessionPhotos, finishUpload, listRetryableUploads, setPhoto } from '../db/photos';
@@ -146,11 +145,24 @@ describe('photos', () => {
     const sessionId = await completeSessionFixture(scope, await createPlanFixture(scope));
     await syncRecords(scope);
     const address = { sessionId, slot: 'after' as const };
+    const listUploads = () => scope.database.read(listRetryableUploads);
+    const setLocalPhoto = (fileId: string | null, now: number) =>
+      scope.database.write((executor) => setPhoto(executor, address, fileId, now));
     return {
-      scope,
-      address,
-      async pullPhoto(key: string | null, syncEpoch = createPullPage().syncEpoch) {
-        setPullPage(server, { syncEpoch, records: { photo: [{ ...address, key }] } });
+      listUploads,
+      setLocalPhoto,
+      async uploadLocalPhoto(fileId: string, now: number) {
+        await setLocalPhoto(fileId, now);
+        const [upload] = await listUploads();
+        await scope.database.write((executor) => finishUpload(executor, upload!, fileId));
+      },
+      /** A null `version` pulls a page without the slot. */
+      async pullPhoto(
+        version: { key: string | null; updatedAt: number } | null,
+        syncEpoch = SYNC_EPOCH,
+      ) {
+        const photo = version ? [{ ...address, ...version }] : [];
+        setPullPage(server, { syncEpoch, records: { photo } });
         await pullAllPages(scope);
         return (await scope.database.read((executor) => findSessionPhotos(executor, sessionId)))
           .after;
@@ -158,61 +170,90 @@ describe('photos', () => {
     };
   }
 
-  function finishPendingUpload(scope: AccountScope, key: string | null) {
-    return scope.database.write(async (executor) => {
-      const [upload] = await listRetryableUploads(executor);
-      await finishUpload(executor, upload!, key);
-    });
-  }
+  it('stores a later key without a file', async () => {
+    const { uploadLocalPhoto, pullPhoto } = await createSyncedSession();
+    await uploadLocalPhoto('local', 5);
 
-  it('stores the latest pulled key without a file', async () => {
-    const { pullPhoto } = await createSyncedSession();
-    await pullPhoto('first-key');
+    const photo = await pullPhoto({ key: 'remote', updatedAt: 6 });
 
-    expect(await pullPhoto('second-key')).toMatchObject({ key: 'second-key', hasLocalFile: false });
+    expect(photo).toMatchObject({ key: 'remote', hasLocalFile: false });
   });
 
   it('removes a photo whose key is null', async () => {
     const { pullPhoto } = await createSyncedSession();
-    await pullPhoto('key');
+    await pullPhoto({ key: 'remote', updatedAt: 5 });
 
-    expect(await pullPhoto(null)).toBeUndefined();
+    expect(await pullPhoto({ key: null, updatedAt: 6 })).toBeUndefined();
   });
 
-  it('keeps a photo whose upload is pending', async () => {
-    const { scope, address, pullPhoto } = await createSyncedSession();
-    await scope.database.write((executor) => setPhoto(executor, address, 'local-file'));
+  it.each([
+    [4, 'local', 1],
+    [5, 'remote', 0],
+    [6, 'remote', 0],
+  ])(
+    'resolves version %d against a pending version 5 to the %s photo',
+    async (updatedAt, expectedFileId, expectedUploadCount) => {
+      const { setLocalPhoto, pullPhoto, listUploads } = await createSyncedSession();
+      await setLocalPhoto('local', 5);
 
-    expect(await pullPhoto('key')).toMatchObject({ fileId: 'local-file' });
+      const photo = await pullPhoto({ key: 'remote', updatedAt });
+
+      expect(photo?.fileId).toBe(expectedFileId);
+      expect(await listUploads()).toHaveLength(expectedUploadCount);
+    },
+  );
+
+  it('lets a replacement supersede a version from a clock that is ahead', async () => {
+    const { setLocalPhoto, pullPhoto, listUploads } = await createSyncedSession();
+    await pullPhoto({ key: 'remote', updatedAt: 900 });
+
+    await setLocalPhoto('local', 5);
+
+    expect(await listUploads()).toMatchObject([{ updatedAt: 901 }]);
   });
 
-  it('keeps the file of a photo that this device uploaded', async () => {
-    const { scope, address, pullPhoto } = await createSyncedSession();
-    await scope.database.write((executor) => setPhoto(executor, address, 'local-file'));
-    await finishPendingUpload(scope, 'key');
+  it('keeps the file of an upload whose response was lost', async () => {
+    const { setLocalPhoto, pullPhoto } = await createSyncedSession();
+    await setLocalPhoto('local', 5);
 
-    expect(await pullPhoto('key')).toMatchObject({ fileId: 'local-file', hasLocalFile: true });
+    const photo = await pullPhoto({ key: 'local', updatedAt: 5 });
+
+    expect(photo).toMatchObject({ key: 'local', hasLocalFile: true });
   });
 
-  it('uploads a local photo again in a new epoch', async () => {
-    const { scope, address, pullPhoto } = await createSyncedSession();
-    await scope.database.write((executor) => setPhoto(executor, address, 'local-file'));
-    await finishPendingUpload(scope, 'key');
+  describe('in a new epoch', () => {
+    it('uploads a photo that the server lacks, with its original version', async () => {
+      const { uploadLocalPhoto, pullPhoto, listUploads } = await createSyncedSession();
+      await uploadLocalPhoto('local', 5);
 
-    await pullPhoto(null, 'second-epoch');
+      await pullPhoto(null, 'second-epoch');
 
-    expect(await scope.database.read(listRetryableUploads)).toMatchObject([
-      { fileId: 'local-file' },
-    ]);
-  });
+      expect(await listUploads()).toMatchObject([{ fileId: 'local', updatedAt: 5 }]);
+    });
 
-  it('removes a photo again that a server backup brings back', async () => {
-    const { scope, pullPhoto } = await createSyncedSession();
-    await pullPhoto('first-key');
-    await pullPhoto('second-key');
-    await pullPhoto(null);
+    it('does not upload a photo that another device has removed', async () => {
+      const { uploadLocalPhoto, pullPhoto, listUploads } = await createSyncedSession();
+      await uploadLocalPhoto('local', 5);
 
-    expect(await pullPhoto('first-key', 'second-epoch')).toBeUndefined();
-    expect(await scope.database.read(listRetryableUploads)).toMatchObject([{ fileId: null }]);
+      await pullPhoto({ key: null, updatedAt: 6 }, 'second-epoch');
+
+      expect(await listUploads()).toEqual([]);
+    });
+
+    it('removes a photo again that the backup brings back', async () => {
+      const { pullPhoto, listUploads } = await createSyncedSession();
+      await pullPhoto({ key: null, updatedAt: 6 });
+
+      expect(await pullPhoto({ key: 'remote', updatedAt: 5 }, 'second-epoch')).toBeUndefined();
+      expect(await listUploads()).toMatchObject([{ fileId: null, updatedAt: 6 }]);
+    });
+
+    it('drops a photo that neither this device nor the server has', async () => {
+      const { pullPhoto, listUploads } = await createSyncedSession();
+      await pullPhoto({ key: 'remote', updatedAt: 5 });
+
+      expect(await pullPhoto(null, 'second-epoch')).toBeUndefined();
+      expect(await listUploads()).toEqual([]);
+    });
   });
 });

@@ -52,7 +52,7 @@ export class FakePhotoEndpoint {
   /** Stores a photo as another device would, and returns its pulled record. */
   addPhoto({ sessionId, slot }: PhotoAddress, content: string) {
     this.photos.set(`/sessions/${sessionId}/photos/${slot}`, { content, roomId: '' });
-    return { sessionId, slot, key: randomUUID() };
+    return { sessionId, slot, key: randomUUID(), updatedAt: 1 };
   }
 
   deleteRoom(roomId: string) {
@@ -68,7 +68,7 @@ export class FakePhotoEndpoint {
     const [roomId] = request.body.getAll('roomId');
     if (this.deletedRoomIds.has(roomId)) return createErrorReply(409, 'room_deleted');
     this.photos.set(getPath(request), { content, roomId });
-    return { status: 200, data: { key: randomUUID() } };
+    return { status: 200, data: { key: request.body.getAll('key')[0] } };
   }
 }
 

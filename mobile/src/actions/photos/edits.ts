@@ -83,9 +83,10 @@ function setTargetFile(
   target: PhotoTarget,
   fileId: string | null,
 ): Promise<void> {
+  const now = scope.services.clock.now();
   return scope.database.write((executor) =>
     'sessionId' in target
-      ? setPhoto(executor, target, fileId)
-      : setStagedPhoto(executor, target.roomId, fileId, scope.services.clock.now()),
+      ? setPhoto(executor, target, fileId, now)
+      : setStagedPhoto(executor, target.roomId, fileId, now),
   );
 }

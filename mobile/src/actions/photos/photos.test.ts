@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createPlanFixture, startSessionFixture } from '../../../test/factories';
 import { CAMERA_PHOTO, createHistoryDevice, createPhotoDevice } from '../../../test/photos';
-import { requeueLocalPhotos } from '../../db/photos';
-import { applyPulledPhotos } from '../../db/pulledPhotos';
+import { applyPulledPhotos, requeuePhotos } from '../../db/pulledPhotos';
 import { photoCleanupJob } from '../../sync/photoCleanupJob';
 import { photoUploadJob } from '../../sync/photoUploadJob';
 import { eraseAccountData } from '../accountScope';
@@ -136,17 +135,18 @@ describe('a pulled photo record', () => {
     const context = await createHistoryDevice();
     const { scope, address } = context;
     await pickPhoto(scope, address, 'camera');
-    async function applyKey(key: string | null) {
-      await scope.database.write((executor) => applyPulledPhotos(executor, [{ ...address, key }]));
+    async function applyKey(key: string | null, offsetMs = 0) {
+      const record = { ...address, key, updatedAt: scope.services.clock.now() + offsetMs };
+      await scope.database.write((executor) => applyPulledPhotos(executor, [record]));
       await photoCleanupJob.run(scope);
     }
     return { ...context, applyKey };
   }
 
-  it('lets a pending local change win', async () => {
+  it('lets a later local change win', async () => {
     const { applyKey, listFiles } = await createLocalPhoto();
 
-    await applyKey(randomUUID());
+    await applyKey(randomUUID(), -1);
 
     expect(listFiles()).toContain(CAMERA_PHOTO);
   });
@@ -167,7 +167,7 @@ describe('a pulled photo record', () => {
     const { scope, applyKey, listFiles } = await createLocalPhoto();
     await photoUploadJob.run(scope);
 
-    await applyKey(key);
+    await applyKey(key, 1);
 
     expect(listFiles()).toEqual([]);
   });
@@ -175,10 +175,10 @@ describe('a pulled photo record', () => {
   it('is not queued after a server restore while it has no local file', async () => {
     const { scope, address, countUploads } = await createHistoryDevice();
     await scope.database.write((executor) =>
-      applyPulledPhotos(executor, [{ ...address, key: 'key' }]),
+      applyPulledPhotos(executor, [{ ...address, key: 'key', updatedAt: 1 }]),
     );
 
-    await scope.database.write(requeueLocalPhotos);
+    await scope.database.write(requeuePhotos);
 
     expect(await countUploads()).toBe(0);
   });

@@ -12,6 +12,8 @@ import m0007 from './0007_create_photo_tombstones.sql';
 import m0008 from './0008_index_session_progress.sql';
 import m0009 from './0009_create_deferred_completions.sql';
 import m0010 from './0010_index_plan_abandonments.sql';
+import m0011 from './0011_create_photo_versions.sql';
+import m0012 from './0012_drop_photo_tombstones.sql';
 
   export default {
     journal,
@@ -26,7 +28,9 @@ m0006,
 m0007,
 m0008,
 m0009,
-m0010
+m0010,
+m0011,
+m0012
     }
   }
   

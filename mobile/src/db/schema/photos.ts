@@ -22,6 +22,19 @@ export const photos = sqliteTable(
   (table) => [primaryKey({ columns: [table.sessionId, table.slot] })],
 );
 
+/** The version of each slot that has held a photo. Without a row in `photos`, it is a tombstone. */
+export const photoVersions = sqliteTable(
+  'photo_versions',
+  {
+    sessionId: text('session_id')
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    slot: text('slot').$type<PhotoSlot>().notNull(),
+    updatedAt: integer('updated_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.slot] })],
+);
+
 /** One row for each slot whose latest change the server does not have. */
 export const pendingUploads = sqliteTable(
   'pending_uploads',

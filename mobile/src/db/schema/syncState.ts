@@ -26,10 +26,3 @@ export const tombstones = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.kind, table.recordId] })],
 );
-
-/** Keys of photos that were removed or replaced. Triggers on `photos` fill this table. */
-export const photoTombstones = sqliteTable('photo_tombstones', {
-  key: text('key').primaryKey(),
-  /** The epoch in which the photo was removed or replaced. */
-  epoch: text('epoch'),
-});
