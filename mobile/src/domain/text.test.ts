@@ -5,6 +5,7 @@ it.each([
   ['Ku\u0308che', 'Küche'],
   ['\u3000子供部屋\u00A0', '子供部屋'],
   ['wipe\n\tthe  stove\u0000', 'wipe the stove'],
+  ['sponge 🧽 \uD83E', 'sponge 🧽'],
   ['👩‍👧 room', '👩‍👧 room'],
 ])('normalizes %j to %j', (text, expectedText) => {
   expect(normalizeText(text)).toBe(expectedText);

@@ -5,9 +5,13 @@ export type TextError = 'empty' | 'tooShort' | 'tooLong';
 /** Code points of the zero in the Arabic-Indic, Persian, Devanagari, Bengali and Thai digit sets. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
-/** Trims, and replaces each run of whitespace or control characters with one space. */
+/**
+ * Trims, and replaces each run of whitespace or control characters with one space. It also drops
+ * unpaired surrogates, which a truncated paste can leave and the server refuses.
+ */
 export function normalizeText(text: string): string {
   return text
+    .replace(/[\uD800-\uDFFF]/gu, '')
     .normalize('NFC')
     .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
     .trim();
