@@ -270,7 +270,7 @@ describe('substeps', () => {
     await act(() => updatePreferences(app.getScope(), { hasAiConsent: false }));
     await pressSessionButton('Make it smaller');
 
-    await pressButton('Agree and split it up');
+    await pressButton('Split it up with AI');
 
     expect(await screen.findByRole('heading', { name: 'Find a cloth' })).toBeOnTheScreen();
   });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CompanionMessage } from '../../components/companion';
-import { Button } from '../../components/ui';
+import { Button, Text } from '../../components/ui';
 import { useErrorToast } from '../../components/useErrorToast';
 import { useUpdatePreferences } from '../../hooks/account';
 import { translate } from '../../locales';
+import { spacing } from '../../theme';
 
 type SubstepConsentOfferProps = { onConsent: () => Promise<void> };
 
@@ -22,19 +22,20 @@ export function SubstepConsentOffer({ onConsent }: SubstepConsentOfferProps): Re
   }
 
   return (
-    <>
-      <CompanionMessage pose="idle" message={translate('session.consentMessage')} />
+    <View style={styles.offer}>
       <Button
-        variant="text"
+        variant="secondary"
         size="small"
         label={translate('session.consent')}
         onPress={saveConsent}
-        style={styles.button}
       />
-    </>
+      <Text variant="caption" align="center">
+        {translate('session.consentMessage')}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-end' },
+  offer: { alignItems: 'center', gap: spacing.xxs },
 });
