@@ -17,13 +17,14 @@ import { StarterPlansScreen } from '../screens/StarterPlans/StarterPlansScreen';
 import { StarterPreviewScreen } from '../screens/StarterPlans/StarterPreviewScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
+import { renderScreenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** No screen is a native modal, because on iOS that would cover every sheet and toast. */
 export function MainStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Progress" component={ProgressScreen} />
       <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />

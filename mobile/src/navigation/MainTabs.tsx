@@ -10,6 +10,7 @@ import { RoomsScreen } from '../screens/Rooms/RoomsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { MainTabBar } from './MainTabBar';
 import type { StackScreenProps, TabRoutes } from './routes';
+import { renderScreenLayout } from './screenLayout';
 import { useReminderTap } from './useReminderTap';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -34,7 +35,11 @@ export function MainTabs({ navigation }: StackScreenProps<'Tabs'>): ReactElement
 
   return (
     <>
-      <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Navigator
+        screenLayout={renderScreenLayout}
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
         <Tabs.Screen
           name="Home"
           component={HomeScreen}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useReducedMotion, type CSSAnimationKeyframes } from 'react-native-reanimated';
 
+import { useLoopPlayState } from '../loopPlayState';
 import { Sparkle } from './Sparkle';
 
 type AmbientSparklesProps = { scale: number };
@@ -22,6 +23,7 @@ const TWINKLE: CSSAnimationKeyframes = {
 
 export function AmbientSparkles({ scale }: AmbientSparklesProps): ReactElement | null {
   const isMotionReduced = useReducedMotion();
+  const animationPlayState = useLoopPlayState();
   if (isMotionReduced) return null;
 
   return (
@@ -37,6 +39,7 @@ export function AmbientSparkles({ scale }: AmbientSparklesProps): ReactElement |
             animationDuration: DURATION_MS,
             animationDelay: (DURATION_MS * index) / SPARKLES.length,
             animationIterationCount: 'infinite',
+            animationPlayState,
             animationTimingFunction: 'ease-in-out',
           }}
         />

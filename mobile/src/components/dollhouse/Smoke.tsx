@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Animated, { useReducedMotion, type CSSAnimationKeyframes } from 'react-native-reanimated';
 
+import { useLoopPlayState } from '../loopPlayState';
 import { getBoundsStyle } from './artStyles';
 import { SMOKE_SHAPES } from './generated/art';
 import { VectorArt } from './VectorArt';
@@ -17,6 +18,7 @@ const DRIFT: CSSAnimationKeyframes = {
 
 export function Smoke({ scale }: SmokeProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const animationPlayState = useLoopPlayState();
 
   return (
     <>
@@ -30,6 +32,7 @@ export function Smoke({ scale }: SmokeProps): ReactElement {
               animationDuration: DURATION_MS,
               animationDelay: (-DURATION_MS * index) / SMOKE_SHAPES.length,
               animationIterationCount: 'infinite',
+              animationPlayState,
               animationTimingFunction: 'linear',
             },
           ]}
