@@ -23,7 +23,7 @@ export interface Database {
   ) => Promise<Result>;
   /** A minor write. A series of these calls listeners at most every 500 ms. */
   writeThrottled: <Result>(operation: Operation<Result>) => Promise<Result>;
-  /** Calls `listener` after each transaction that changed a row. */
+  /** Calls `listener` after each minor write, and after any other that changed a row. */
   subscribe: (listener: () => void) => Unsubscribe;
   /** Ignores minor writes, so that no background job competes with a session or a restore. */
   subscribeToMajorWrites: (listener: () => void) => Unsubscribe;
@@ -45,7 +45,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
 
   const mutex = new Mutex();
   const totalChanges = createObservable(await getTotalChanges(connection));
-  const majorChanges = createObservable(totalChanges.get());
+  const notificationCount = createObservable(0);
   const executor = drizzle(async (sql, params: SQLiteBindValue[], method) => {
     const rows = await connection.query(sql, params);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
@@ -58,9 +58,15 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     throttleTimer = undefined;
   }
 
-  async function publishChanges(): Promise<void> {
+  function notifyListeners(): void {
     cancelThrottleTimer();
-    totalChanges.set(await getTotalChanges(connection));
+    notificationCount.set(notificationCount.get() + 1);
+  }
+
+  async function publishMajorWrite(): Promise<void> {
+    const changeCount = await getTotalChanges(connection);
+    if (changeCount !== totalChanges.get()) notifyListeners();
+    totalChanges.set(changeCount);
   }
 
   return {
@@ -68,24 +74,19 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     write: (operation, isMinor) =>
       mutex.runExclusive(async () => {
         const result = await runInTransaction(connection, () => operation(executor));
-        await publishChanges();
-        if (!isMinor?.(result)) majorChanges.set(totalChanges.get());
+        // Asking SQLite whether a row has changed would add three round trips to each Done tap.
+        if (isMinor?.(result)) notifyListeners();
+        else await publishMajorWrite();
         return result;
       }),
     writeThrottled: (operation) =>
       mutex.runExclusive(async () => {
         const result = await runInTransaction(connection, () => operation(executor));
-        throttleTimer ??= setTimeout(
-          () =>
-            void mutex.runExclusive(async () => {
-              if (throttleTimer !== undefined) await publishChanges();
-            }),
-          THROTTLE_INTERVAL_MS,
-        );
+        throttleTimer ??= setTimeout(notifyListeners, THROTTLE_INTERVAL_MS);
         return result;
       }),
-    subscribe: totalChanges.subscribe,
-    subscribeToMajorWrites: majorChanges.subscribe,
+    subscribe: notificationCount.subscribe,
+    subscribeToMajorWrites: totalChanges.subscribe,
     close: () =>
       mutex.runExclusive(() => {
         cancelThrottleTimer();

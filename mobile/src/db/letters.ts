@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, isNotNull } from 'drizzle-orm';
 
 import type { LocalDate } from '../domain/localDate';
 import type { Executor } from './database';
@@ -16,6 +16,11 @@ export async function listDeliveredLetters(executor: Executor): Promise<Delivere
   return (await listLetters(executor)).filter(
     (letter): letter is DeliveredLetter => letter.deliveredOn !== null,
   );
+}
+
+export async function hasUnreadLetter(executor: Executor): Promise<boolean> {
+  const isUnread = and(isNotNull(letters.deliveredOn), eq(letters.isRead, false));
+  return (await executor.$count(letters, isUnread)) > 0;
 }
 
 export async function findLetter(executor: Executor, letterId: string): Promise<Letter | null> {

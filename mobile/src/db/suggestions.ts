@@ -31,7 +31,8 @@ async function listSavedPlans(executor: Executor, today: LocalDate): Promise<Sav
       starterId: plans.starterId,
       recurrenceDays: plans.recurrenceDays,
       stepCount: sql<number>`json_array_length(${plans.steps})`,
-      totalMinutes: sql<number>`(select sum(value ->> 'estMinutes') from json_each(${plans.steps}))`,
+      totalMinutes: sql<number>`(select sum(atom) from json_tree(${plans.steps})
+        where key = 'estMinutes')`,
       lastCompletedOn: sql<LocalDate | null>`${lastCompletedOn}`,
       lastAbandonedAt: sql<number | null>`${lastAbandonedAt}`,
     })

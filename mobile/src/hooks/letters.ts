@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { markLetterRead } from '../actions/letters';
-import { listDeliveredLetters, type DeliveredLetter } from '../db/letters';
+import { hasUnreadLetter, listDeliveredLetters, type DeliveredLetter } from '../db/letters';
 import { useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -10,7 +10,7 @@ export function useLetters(): UseQueryResult<DeliveredLetter[]> {
 }
 
 export function useHasUnreadLetter(): boolean {
-  return useLetters().data?.some((letter) => !letter.isRead) ?? false;
+  return useDatabaseQuery(['hasUnreadLetter'], hasUnreadLetter).data ?? false;
 }
 
 export function useMarkLetterRead(): (letterId: string) => Promise<void> {
