@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import './failOnConsole';
@@ -21,3 +22,6 @@ jest.mock('expo-crypto', () => ({
 }));
 
 setUpTests();
+
+// React Native's mock reports a fontScale of 2, which selects the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });

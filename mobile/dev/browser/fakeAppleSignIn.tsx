@@ -16,7 +16,9 @@ function FakeAppleButton({ height, isDark, onPress }: AppleButtonProps): ReactEl
       style={[styles.button, { height, backgroundColor }]}
     >
       <Ionicons name="logo-apple" size={sizes.iconSmall} color={color} />
-      <Text style={[typography.button, { color }]}>Continue with Apple</Text>
+      <Text allowFontScaling={false} style={[typography.button, { color }]}>
+        Continue with Apple
+      </Text>
     </Touchable>
   );
 }

@@ -7,7 +7,7 @@ import type { HouseState } from '../../domain/houseState';
 import { translate } from '../../locales';
 import { motion } from '../../theme';
 import { AmbientSparkles } from './AmbientSparkles';
-import { getBoundsStyle } from './artStyles';
+import { getBoundsStyle, getCrossFade } from './artStyles';
 import { DecorativeOverlay } from './DecorativeOverlay';
 import { DollhouseCellView } from './DollhouseCellView';
 import { FRAME_PATHS, HOUSE_IMAGES } from './generated/art';
@@ -64,7 +64,7 @@ export function Dollhouse({
         <Smoke scale={scale} />
         <Image
           source={isCompanionInAttic ? HOUSE_IMAGES.roofWithCompanion : HOUSE_IMAGES.roof}
-          transition={motion.durationMs.slow}
+          transition={getCrossFade(motion.durationMs.slow)}
           contentFit="fill"
           accessibilityLabel=""
           style={getBoundsStyle(layout.roof, scale)}
@@ -76,7 +76,6 @@ export function Dollhouse({
         ))}
         <Image
           source={HOUSE_IMAGES.ground}
-          transition={motion.durationMs.slow}
           contentFit="fill"
           accessibilityLabel=""
           style={getBoundsStyle(layout.ground, scale)}

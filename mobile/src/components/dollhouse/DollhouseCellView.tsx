@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { DollhouseCell } from '../../domain/dollhouseLayout';
 import type { HouseState } from '../../domain/houseState';
 import { motion } from '../../theme';
-import { artStyles, getBoundsStyle } from './artStyles';
+import { artStyles, getBoundsStyle, getCrossFade } from './artStyles';
 import { DecorativeOverlay } from './DecorativeOverlay';
 import { CELL_IMAGES } from './generated/art';
 
@@ -27,7 +27,7 @@ export function DollhouseCellView({
       <DecorativeOverlay>
         <Image
           source={CELL_IMAGES[type][state]}
-          transition={motion.durationMs.slow}
+          transition={getCrossFade(motion.durationMs.slow)}
           contentFit="fill"
           accessibilityLabel=""
           style={[artStyles.fill, isMirrored && artStyles.mirrored]}

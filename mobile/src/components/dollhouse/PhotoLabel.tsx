@@ -9,12 +9,19 @@ import { Text } from '../ui/Text';
 type PhotoLabelProps = { slot: PhotoSlot };
 
 /** "Before" or "After", in a bottom corner of its parent. */
+const MAX_FONT_SCALE = 1.3;
+
 export function PhotoLabel({ slot }: PhotoLabelProps): ReactElement {
   const { colors } = useTheme();
   const labelColors = { backgroundColor: colors.photoLabel, color: colors.onPhotoLabel };
 
   return (
-    <Text aria-hidden variant="buttonSmall" style={[styles.label, labelColors, styles[slot]]}>
+    <Text
+      aria-hidden
+      variant="buttonSmall"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.label, labelColors, styles[slot]]}
+    >
       {translate(`dollhouse.${slot}`)}
     </Text>
   );

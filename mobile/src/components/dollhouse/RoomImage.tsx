@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { HouseState } from '../../domain/houseState';
 import type { RoomType } from '../../domain/roomType';
 import { motion } from '../../theme';
-import { artStyles, ROOM_ASPECT_RATIO } from './artStyles';
+import { artStyles, getCrossFade, ROOM_ASPECT_RATIO } from './artStyles';
 import { CELL_IMAGES } from './generated/art';
 
 type RoomImageProps = {
@@ -26,7 +26,7 @@ export function RoomImage({ icon, state, style, isMirrored }: RoomImageProps): R
       <Image
         source={getRoomImageSource(icon, state)}
         recyclingKey={icon}
-        transition={motion.durationMs.regular}
+        transition={getCrossFade(motion.durationMs.regular)}
         accessibilityLabel=""
         style={[StyleSheet.absoluteFill, isMirrored && artStyles.mirrored]}
       />

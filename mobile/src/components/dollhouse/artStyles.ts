@@ -1,3 +1,4 @@
+import type { ImageTransition } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import type { Bounds } from '../../domain/dollhouseLayout';
@@ -21,6 +22,11 @@ export function getBoundsStyle({ x, y, width, height }: Bounds, scale: number): 
     width: width * scale,
     height: height * scale,
   };
+}
+
+/** Bundled art shows at once on mount, and cross-fades only when its source changes. */
+export function getCrossFade(duration: number): ImageTransition {
+  return { duration, skipOnCacheHit: 'all' };
 }
 
 export const artStyles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { getUndoEvent, type CurrentTask } from '../../domain/currentTask';
 import type { SessionEvent, SessionState } from '../../domain/session';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { translate } from '../../locales';
-import { motion, spacing } from '../../theme';
+import { motion, spacing, useIsLargeText } from '../../theme';
 import { Button } from '../ui';
 
 type SessionControlsProps = {
@@ -24,6 +24,8 @@ export function SessionControls({
   onExpand,
 }: SessionControlsProps): ReactElement {
   const { type, stepIndex, substepIndex, isLast } = task;
+  const isLargeText = useIsLargeText();
+  const minorSize = isLargeText ? 'small' : 'regular';
   const isPaused = state === 'paused';
   const undoEvent = getUndoEvent(task);
   // The second tap of a double tap lands on the next task, so the controls ignore it.
@@ -39,15 +41,17 @@ export function SessionControls({
           onEvent(isPaused ? { type: 'resume' } : { type: 'done', stepIndex, substepIndex })
         }
       />
-      <View style={styles.row}>
+      <View style={[styles.row, !isLargeText && styles.inset]}>
         <Button
           variant="text"
+          size={minorSize}
           label={translate('session.undo')}
           isDisabled={undoEvent === null}
           onPress={() => undoEvent && onEvent(undoEvent)}
         />
         <Button
           variant="text"
+          size={minorSize}
           label={translate(type === 'step' ? 'session.expand' : 'session.collapse')}
           isDisabled={isPaused || isExpanding}
           onPress={type === 'step' ? onExpand : () => onEvent({ type: 'collapse', stepIndex })}
@@ -55,6 +59,7 @@ export function SessionControls({
         />
         <Button
           variant="text"
+          size={minorSize}
           label={translate('session.skip')}
           isDisabled={isPaused}
           onPress={() => onEvent({ type: 'skip', stepIndex, substepIndex })}
@@ -72,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.md,
-    paddingHorizontal: spacing.sm,
   },
+  inset: { paddingHorizontal: spacing.sm },
   expand: { flexShrink: 1 },
 });

@@ -6,16 +6,17 @@ import { getTextLength } from '../../domain/text';
 import { translate } from '../../locales';
 import { getTaskText } from '../../locales/composeNarration';
 import { joinFacts, preventOrphan } from '../../locales/format';
-import { spacing } from '../../theme';
+import { spacing, useIsShortWindow } from '../../theme';
 import { Text, useAnnouncement } from '../ui';
 import { OneMinuteTimer, StepEstimate } from './StepEstimate';
 
 type TaskViewProps = { task: CurrentTask; position: string; isRunning: boolean };
 
-/** Longer text would not fit a 375 x 667 screen in the `step` variant. */
+/** Longer text would not fit a 375 x 667 screen in a large variant. */
 const MAX_LARGE_TEXT_LENGTH = 80;
 
 export function TaskView({ task, position, isRunning }: TaskViewProps): ReactElement {
+  const largeVariant = useIsShortWindow() ? 'letterTitle' : 'step';
   const text = getTaskText(task);
   const substepPosition =
     task.type === 'substep'
@@ -36,7 +37,8 @@ export function TaskView({ task, position, isRunning }: TaskViewProps): ReactEle
         </Text>
       )}
       <Text
-        variant={getTextLength(text) > MAX_LARGE_TEXT_LENGTH ? 'section' : 'step'}
+        variant={getTextLength(text) > MAX_LARGE_TEXT_LENGTH ? 'section' : largeVariant}
+        role="heading"
         align="center"
       >
         {preventOrphan(text)}

@@ -16,6 +16,9 @@ const VARIANTS = {
 
 const TEXT_VARIANTS = { small: 'buttonSmall', regular: 'button', large: 'buttonLarge' } as const;
 
+/** Keeps a label on one line, and a pinned footer short. */
+const MAX_FONT_SCALE = 1.5;
+
 type ButtonProps = {
   label: string;
   onPress: PressHandler;
@@ -53,7 +56,13 @@ export function Button({
     >
       <View style={[styles.content, fill && [styles[size], { backgroundColor: colors[fill] }]]}>
         {isLoading ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} />}
-        <Text variant={TEXT_VARIANTS[size]} tone={tone} align="center" style={styles.label}>
+        <Text
+          variant={TEXT_VARIANTS[size]}
+          tone={tone}
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

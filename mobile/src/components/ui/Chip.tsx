@@ -24,7 +24,11 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElem
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.surface }]}
+      style={[
+        styles.chip,
+        icon && styles.withIcon,
+        { backgroundColor: isSelected ? colors.accent : colors.surface },
+      ]}
     >
       {icon && <Icon name={icon} size={sizes.iconSmall} tone={tone} />}
       <Text variant="buttonSmall" tone={tone} numberOfLines={1} style={styles.label}>
@@ -44,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.full,
   },
+  withIcon: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

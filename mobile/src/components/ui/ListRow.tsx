@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, useTheme } from '../../theme';
+import { sizes, spacing, useIsLargeText, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type PressHandler, Touchable } from './Touchable';
@@ -42,6 +42,8 @@ export function ListRow({
   accessibilityLabel = [title, subtitle, caption, value].filter(Boolean).join(', '),
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone === 'primary' ? 'secondary' : tone} />}
@@ -51,13 +53,14 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {value && isLargeText ? <Text tone="secondary">{value}</Text> : null}
         {caption ? (
           <Text variant="caption" tone="accent">
             {caption}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text tone="secondary" align="right" style={styles.value}>
           {value}
         </Text>
@@ -67,13 +70,20 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, hasSeparator && styles.separator, { borderColor: colors.separator }]}>
+    <View
+      style={[
+        styles.row,
+        isLargeText && styles.wrappingRow,
+        hasSeparator && styles.separator,
+        { borderColor: colors.separator },
+      ]}
+    >
       {onPress ? (
-        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.content}>
+        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View accessible aria-label={accessibilityLabel} style={styles.content}>
+        <View accessible aria-label={accessibilityLabel} style={contentStyle}>
           {content}
         </View>
       )}
@@ -93,6 +103,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  // With large text, a `trailing` wider than a switch moves below the labels.
+  wrappingRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: spacing.xs,
+  },
+  wideContent: { minWidth: '78%' },
   labels: { flex: 1 },
   value: { maxWidth: '50%' },
 });

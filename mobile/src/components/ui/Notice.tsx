@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useIsLargeText, useTheme } from '../../theme';
 import type { Action } from './action';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -16,11 +16,12 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors.surface }]}>
-      <Icon name={icon} tone="accent" />
+      {!isLargeText && <Icon name={icon} tone="accent" />}
       <View style={styles.content}>
         <Text role="alert">{message}</Text>
         {action && <Button {...action} variant="text" size="small" style={styles.action} />}

@@ -10,14 +10,16 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing, useTheme } from '../../theme';
+import { sizes, spacing, useIsLargeText, useTheme } from '../../theme';
+import { FOOTER_FADE_HEIGHT, FooterFade } from './FooterFade';
 import { useBottomInset, useTabBarInset } from './insets';
 
 type ScreenProps = {
   children: ReactNode;
   header?: ReactNode;
-  /** Pinned below the body and above the keyboard. */
+  /** Pinned below the body and above the keyboard. With large text it scrolls with the body. */
   footer?: ReactNode;
+  isFooterAlwaysPinned?: boolean;
   /** Pass false when the body is a list or sizes itself to the available height. */
   isScrollable?: boolean;
   /** A fixed body extends under the tab bar, and pads itself with `useTabBarInset`. */
@@ -30,6 +32,7 @@ export function Screen({
   children,
   header,
   footer,
+  isFooterAlwaysPinned = false,
   isScrollable = true,
   hasTabBar = false,
   hasGradient = false,
@@ -37,16 +40,27 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const safeBottomInset = useBottomInset();
   const tabBarInset = useTabBarInset();
   const bottomInset = hasTabBar ? tabBarInset : safeBottomInset;
-  const scrollPadding = { paddingBottom: footer ? spacing.md : bottomInset };
+  const scrollPadding = { paddingBottom: footer ? FOOTER_FADE_HEIGHT : bottomInset };
   const fixedPadding = { paddingBottom: footer || hasTabBar ? 0 : bottomInset };
   const safeAreaPadding = {
     paddingTop: Math.max(top, spacing.sm),
     paddingLeft: left,
     paddingRight: right,
   };
+  // With large text, pinned parts would leave the body only a few lines.
+  const isHeaderInline = isLargeText && isScrollable && hasTabBar;
+  const isFooterInline = isLargeText && isScrollable && !isFooterAlwaysPinned;
+  const headerView = header && <View style={styles.column}>{header}</View>;
+  const footerView = footer && (
+    <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>
+      {!hasGradient && <FooterFade color={colors.background} />}
+      {footer}
+    </View>
+  );
 
   return (
     <View style={[styles.fill, safeAreaPadding, { backgroundColor: colors.background }]}>
@@ -63,27 +77,19 @@ export function Screen({
         keyboardVerticalOffset={spacing.sm - bottomInset}
         style={styles.fill}
       >
-        {header && <View style={styles.column}>{header}</View>}
+        {!isHeaderInline && headerView}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.column,
-              styles.scrollContent,
-              scrollPadding,
-              contentStyle,
-            ]}
-          >
-            {children}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+            {isHeaderInline && headerView}
+            <View style={[styles.column, styles.grow, scrollPadding, contentStyle]}>
+              {children}
+            </View>
+            {isFooterInline && footerView}
           </ScrollView>
         ) : (
           <View style={[styles.column, styles.fill, fixedPadding, contentStyle]}>{children}</View>
         )}
-        {footer && (
-          <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>
-            {footer}
-          </View>
-        )}
+        {!isFooterInline && footerView}
       </KeyboardAvoidingView>
     </View>
   );
@@ -97,6 +103,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.screenInset,
   },
-  scrollContent: { flexGrow: 1 },
-  footer: { gap: spacing.xs, paddingTop: spacing.xs },
+  grow: { flexGrow: 1 },
+  footer: { gap: spacing.xs, paddingTop: spacing.xxs },
 });

@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { translate } from '../../locales';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsLargeText } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import type { PressHandler } from './Touchable';
+
+const MAX_CENTER_TITLE_FONT_SCALE = 1.5;
 
 type ScreenHeaderProps = {
   /** Large and left-aligned; small and centred when `onBack` or `onClose` is set. */
@@ -25,6 +27,7 @@ export function ScreenHeader({
   closeLabel = translate('common.close'),
   trailing,
 }: ScreenHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const hasLeadingButton = Boolean(onBack ?? onClose);
 
   return (
@@ -38,15 +41,21 @@ export function ScreenHeader({
             {onClose && <IconButton icon="close" label={closeLabel} onPress={onClose} />}
           </View>
           {title ? (
-            <Text variant="rowStrong" role="heading" numberOfLines={1} style={styles.centerTitle}>
+            <Text
+              variant="rowStrong"
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CENTER_TITLE_FONT_SCALE}
+              style={styles.centerTitle}
+            >
               {title}
             </Text>
           ) : null}
           <View style={[styles.side, styles.trailing]}>{trailing}</View>
         </View>
       ) : (
-        <View style={styles.row}>
-          <Text variant="title" style={styles.largeTitle}>
+        <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+          <Text variant="title" style={[styles.largeTitle, isLargeText && styles.wideTitle]}>
             {title}
           </Text>
           {trailing}
@@ -73,4 +82,7 @@ const styles = StyleSheet.create({
   trailing: { justifyContent: 'flex-end' },
   centerTitle: { flexShrink: 1 },
   largeTitle: { flex: 1 },
+  // A wide `trailing` moves below the title, which would otherwise break inside a word.
+  wrappingRow: { flexWrap: 'wrap' },
+  wideTitle: { minWidth: '58%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, useTheme } from '../../theme';
+import { radii, sizes, spacing, useIsLargeText, useTheme } from '../../theme';
 import type { ChoiceProps } from './choice';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,6 +16,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <View
@@ -41,7 +42,9 @@ export function SegmentedControl<Value extends string | number>({
                 { backgroundColor: isSelected ? colors.background : colors.surface },
               ]}
             >
-              {option.icon && <Icon name={option.icon} size={sizes.iconSmall} tone={tone} />}
+              {option.icon && !isLargeText && (
+                <Icon name={option.icon} size={sizes.iconSmall} tone={tone} />
+              )}
               <Text
                 variant="buttonSmall"
                 tone={tone}

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '../../theme';
+import { FOOTER_FADE_HEIGHT, FooterFade } from './FooterFade';
 import { useBottomInset } from './insets';
 import { IsInSheetContext } from './sheetContext';
 import { Text } from './Text';
@@ -14,6 +15,9 @@ export type SheetContentProps = {
   footer?: ReactNode;
 };
 
+/** A longer title, such as one with a plan's name, would take three lines in the `title` variant. */
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 export function SheetContent({ title, children, footer }: SheetContentProps): ReactElement {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
@@ -24,10 +28,10 @@ export function SheetContent({ title, children, footer }: SheetContentProps): Re
     <IsInSheetContext value>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={styles.content}>
-          <Text variant="title">{title}</Text>
+          <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}>{title}</Text>
           {children}
         </View>
-        <View style={{ height: footer ? footerHeight : bottomInset }} />
+        <View style={{ height: footer ? footerHeight + FOOTER_FADE_HEIGHT : bottomInset }} />
       </BottomSheetScrollView>
       {footer && (
         <View
@@ -37,6 +41,7 @@ export function SheetContent({ title, children, footer }: SheetContentProps): Re
             { marginTop: -footerHeight, paddingBottom: bottomInset, backgroundColor: colors.sheet },
           ]}
         >
+          <FooterFade color={colors.sheet} />
           {footer}
         </View>
       )}
@@ -46,5 +51,5 @@ export function SheetContent({ title, children, footer }: SheetContentProps): Re
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.screenInset, paddingTop: spacing.xxs },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.screenInset, paddingTop: spacing.md },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.screenInset, paddingTop: spacing.xxs },
 });

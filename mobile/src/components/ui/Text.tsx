@@ -12,6 +12,7 @@ const VARIANT_DEFAULTS: Partial<
   display: { maxFontScale: 1.3, role: 'heading' },
   title: { maxFontScale: 1.4, role: 'heading' },
   step: { maxFontScale: 1.4, role: 'heading' },
+  letterTitle: { maxFontScale: 1.5 },
   section: { maxFontScale: 1.7, role: 'heading' },
   secondary: { tone: 'secondary' },
   caption: { tone: 'secondary' },

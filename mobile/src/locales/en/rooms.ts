@@ -4,7 +4,7 @@ export const rooms = {
   addFirst: 'Add your first room',
   emptyTitle: 'No rooms yet',
   emptyMessage: 'Each room you add moves into your dollhouse.',
-  planCount: { one: '1 plan', other: '%{count} plans' },
+  planCount: { one: '1\u00a0plan', other: '%{count}\u00a0plans' },
   typeNames: {
     kitchen: 'Kitchen',
     bathroom: 'Bathroom',

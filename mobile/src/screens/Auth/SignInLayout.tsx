@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Companion, type CompanionPose } from '../../components/companion';
 import { Screen, ScreenHeader, Text } from '../../components/ui';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 
 const COMPANION_SIZE = 76;
 
@@ -25,6 +25,7 @@ export function SignInLayout({
   onBack,
   children,
 }: SignInLayoutProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Screen header={<ScreenHeader onBack={onBack} />} footer={footer} contentStyle={styles.content}>
       <View style={styles.introduction}>
@@ -32,7 +33,7 @@ export function SignInLayout({
           <Text variant="title">{title}</Text>
           <Text tone="secondary">{message}</Text>
         </View>
-        <Companion pose={pose} size={COMPANION_SIZE} />
+        {!isLargeText && <Companion pose={pose} size={COMPANION_SIZE} />}
       </View>
       {children}
     </Screen>

@@ -6,12 +6,13 @@ import type { DeliveredLetter } from '../../db/letters';
 import type { LocalDate } from '../../domain/localDate';
 import { translate } from '../../locales';
 import { formatPastDay, joinFacts } from '../../locales/format';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 
 type LetterRowProps = { letter: DeliveredLetter; today: LocalDate; onPress: () => void };
 
 export function LetterRow({ letter, today, onPress }: LetterRowProps): ReactElement {
   const { title, body, isRead, deliveredOn } = letter;
+  const isLargeText = useIsLargeText();
   const day = formatPastDay(deliveredOn, today);
 
   return (
@@ -25,8 +26,8 @@ export function LetterRow({ letter, today, onPress }: LetterRowProps): ReactElem
         tone={isRead ? 'secondary' : 'accent'}
       />
       <View style={styles.labels}>
-        <View style={styles.heading}>
-          <Text variant={isRead ? 'row' : 'rowStrong'} style={styles.title}>
+        <View style={!isLargeText && styles.heading}>
+          <Text variant={isRead ? 'row' : 'rowStrong'} style={!isLargeText && styles.title}>
             {title}
           </Text>
           <Text variant="caption" tone={isRead ? 'secondary' : 'accent'}>

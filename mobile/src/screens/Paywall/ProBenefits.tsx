@@ -41,9 +41,9 @@ export function ProBenefits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  benefits: { gap: spacing.xs },
+  benefits: { gap: spacing.sm },
   heading: { alignItems: 'center', justifyContent: 'center' },
-  compactHeading: { flexDirection: 'row', gap: spacing.xs },
+  compactHeading: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   labels: { flex: 1 },
 });

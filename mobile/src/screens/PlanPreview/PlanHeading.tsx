@@ -6,7 +6,7 @@ import { Icon, Text, Touchable } from '../../components/ui';
 import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { formatStepSummary, joinFacts } from '../../locales/format';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsLargeText } from '../../theme';
 import { TitleSheet } from './TitleSheet';
 import type { PlanEditor } from './usePlanEditor';
 
@@ -17,6 +17,7 @@ const COMPANION_SIZE = 76;
 export function PlanHeading({ editor, roomName }: PlanHeadingProps): ReactElement {
   const { title, steps, renamePlan } = editor;
   const sheet = useSheetState();
+  const isLargeText = useIsLargeText();
   const hasSteps = steps.length > 0;
 
   return (
@@ -36,7 +37,7 @@ export function PlanHeading({ editor, roomName }: PlanHeadingProps): ReactElemen
             {joinFacts(roomName, hasSteps ? formatStepSummary(steps) : null)}
           </Text>
         </View>
-        {hasSteps && <Companion pose="idle" size={COMPANION_SIZE} />}
+        {hasSteps && !isLargeText && <Companion pose="idle" size={COMPANION_SIZE} />}
       </View>
       {!hasSteps && <CompanionMessage pose="wave" message={translate('planPreview.empty')} />}
       <TitleSheet

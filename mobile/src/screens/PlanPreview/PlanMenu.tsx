@@ -25,7 +25,7 @@ export function PlanMenu({ plan }: PlanMenuProps): ReactElement {
   };
   const actions: ActionSheetItem[] = [
     {
-      icon: 'sparkles-outline',
+      icon: 'refresh-outline',
       label: translate('generation.regenerate.submit'),
       onPress: () => navigation.navigate('RegeneratePlan', { planId: plan.id }),
     },

@@ -6,7 +6,7 @@ import { Text } from '../../components/ui';
 import type { LocalDate } from '../../domain/localDate';
 import { formatIsoWeek, type Streak } from '../../domain/streak';
 import { translate } from '../../locales';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 
 type StreakHeadingProps = { streak: Streak; today: LocalDate };
 
@@ -25,6 +25,7 @@ function describeStreak({ streak, today }: StreakHeadingProps): [title: string, 
 }
 
 export function StreakHeading(props: StreakHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const [title, message] = describeStreak(props);
 
   return (
@@ -33,7 +34,9 @@ export function StreakHeading(props: StreakHeadingProps): ReactElement {
         <Text variant="title">{title}</Text>
         <Text tone="secondary">{message}</Text>
       </View>
-      <Companion pose={props.streak.isActive ? 'celebrating' : 'wave'} size={COMPANION_SIZE} />
+      {!isLargeText && (
+        <Companion pose={props.streak.isActive ? 'celebrating' : 'wave'} size={COMPANION_SIZE} />
+      )}
     </View>
   );
 }

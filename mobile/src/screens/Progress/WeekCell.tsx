@@ -10,7 +10,7 @@ import { motion, radii, sizes, spacing, useTheme } from '../../theme';
 
 type WeekCellProps = { week: CalendarWeek; index: number };
 
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.1;
 const STAGGER_MS = 50;
 const SPARKLE_ENTRANCE: CSSAnimationProperties = {
   animationName: {

@@ -8,7 +8,7 @@ import { getHouseState } from '../../domain/houseState';
 import type { LocalDate } from '../../domain/localDate';
 import { translate } from '../../locales';
 import { formatLastCleaned, joinFacts } from '../../locales/format';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, useIsLargeText } from '../../theme';
 
 type RoomRowProps = {
   room: RoomSummary;
@@ -17,10 +17,11 @@ type RoomRowProps = {
   onPress: () => void;
 };
 
-const IMAGE_WIDTH = 104;
+const IMAGE_WIDTHS = { regular: 96, largeText: 56 };
 
 export function RoomRow({ room, today, ...rowProps }: RoomRowProps): ReactElement {
   const { name, icon, lastCleanedOn, planCount } = room;
+  const width = IMAGE_WIDTHS[useIsLargeText() ? 'largeText' : 'regular'];
 
   return (
     <ListRow
@@ -33,12 +34,16 @@ export function RoomRow({ room, today, ...rowProps }: RoomRowProps): ReactElemen
         planCount > 0 ? translate('rooms.planCount', { count: planCount }) : null,
       )}
       leading={
-        <RoomImage icon={icon} state={getHouseState(lastCleanedOn, today)} style={styles.image} />
+        <RoomImage
+          icon={icon}
+          state={getHouseState(lastCleanedOn, today)}
+          style={[styles.image, { width }]}
+        />
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  image: { width: IMAGE_WIDTH, marginVertical: spacing.xxs, borderRadius: radii.field },
+  image: { marginVertical: spacing.xxs, borderRadius: radii.field },
 });

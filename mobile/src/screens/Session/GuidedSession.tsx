@@ -16,7 +16,7 @@ import { getCurrentTask } from '../../domain/currentTask';
 import { countMilestones, getSessionHouseState } from '../../domain/houseState';
 import { countCompletedSteps } from '../../domain/session';
 import { translate } from '../../locales';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { SessionCompanion } from './SessionCompanion';
 import { useSessionActions } from './useSessionActions';
 import { useSessionSound } from './useSessionSound';
@@ -25,6 +25,7 @@ type GuidedSessionProps = { session: Session; onLeave: () => void };
 
 export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactElement {
   const actions = useSessionActions(session, onLeave);
+  const isLargeText = useIsLargeText();
   const sound = useSessionSound(session);
   const { state, outcomes, initialHouseState } = session;
   const task = getCurrentTask(session);
@@ -40,9 +41,20 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
   );
   const milestoneCount = useDeferredValue(countMilestones(completedStepCount, stepCount));
 
+  // With large text this scrolls with the body, which leaves the step more height.
+  const soundControl = (
+    <SegmentedControl
+      label={translate('sound.modeLabel')}
+      options={getAudioModeOptions()}
+      value={sound.mode}
+      onChange={sound.selectMode}
+    />
+  );
+
   return (
     <Screen
       hasGradient
+      isFooterAlwaysPinned
       header={
         <>
           <ScreenHeader
@@ -63,12 +75,7 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
       }
       footer={
         <>
-          <SegmentedControl
-            label={translate('sound.modeLabel')}
-            options={getAudioModeOptions()}
-            value={sound.mode}
-            onChange={sound.selectMode}
-          />
+          {!isLargeText && soundControl}
           <SessionControls
             task={task}
             state={state}
@@ -97,6 +104,7 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
         isExpanding={actions.isExpanding}
         onExpand={actions.expandCurrentStep}
       />
+      {isLargeText && <View style={styles.soundControl}>{soundControl}</View>}
       <InterruptionSheet
         interruption={actions.interruption}
         completedStepCount={completedStepCount}
@@ -109,6 +117,7 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xs, paddingBottom: spacing.xxs },
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  soundControl: { paddingTop: spacing.sm },
   stage: { flexGrow: 1 },
 });

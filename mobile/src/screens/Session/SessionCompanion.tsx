@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { CompanionMessage } from '../../components/companion';
 import type { Session } from '../../db/sessions';
@@ -11,6 +10,7 @@ import { useIsPro } from '../../hooks/subscription';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { translate } from '../../locales';
 import { getTaskText } from '../../locales/composeNarration';
+import { useIsShortWindow } from '../../theme';
 import { SubstepConsentOffer } from './SubstepConsentOffer';
 
 type SessionCompanionProps = {
@@ -19,8 +19,7 @@ type SessionCompanionProps = {
   onExpand: () => Promise<void>;
 };
 
-/** Below this height, a task of this length leaves no space for the encouragement. */
-const SHORT_WINDOW_HEIGHT = 700;
+/** In a short window, a task of this length leaves no space for the encouragement. */
 const LONG_TASK_LENGTH = 140;
 
 export function SessionCompanion({
@@ -28,7 +27,7 @@ export function SessionCompanion({
   isExpanding,
   onExpand,
 }: SessionCompanionProps): ReactElement | null {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const isPro = useIsPro();
   const isOnline = useIsOnline();
   const { hasAiConsent } = usePreferences();
@@ -43,7 +42,8 @@ export function SessionCompanion({
   if (task.type === 'oneMinute' && isPro && isOnline && !hasAiConsent) {
     return <SubstepConsentOffer onConsent={onExpand} />;
   }
-  const isLongTask = getTextLength(getTaskText(task)) > LONG_TASK_LENGTH;
+  const parentText = task.type === 'step' ? '' : task.step.text;
+  const isLongTask = getTextLength(getTaskText(task) + parentText) > LONG_TASK_LENGTH;
   if (isShortWindow && isLongTask) return null;
   const message = translate(`encouragement.${selectEncouragement(session)}`);
   return <CompanionMessage pose="sweeping" message={message} />;

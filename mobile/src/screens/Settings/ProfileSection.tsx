@@ -6,12 +6,13 @@ import { Companion } from '../../components/companion';
 import { Text } from '../../components/ui';
 import { useAccount } from '../../hooks/account';
 import { translate } from '../../locales';
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useIsLargeText, useTheme } from '../../theme';
 import { QuotaMeter } from './QuotaMeter';
 
 const COMPANION_SIZE = 56;
 
 export function ProfileSection(): ReactElement {
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { email } = useAccount();
 
@@ -20,7 +21,7 @@ export function ProfileSection(): ReactElement {
       <SignInRequiredNotice />
       <View style={[styles.card, { backgroundColor: colors.surface }]}>
         <View style={styles.identity}>
-          <Companion pose="idle" size={COMPANION_SIZE} />
+          {!isLargeText && <Companion pose="idle" size={COMPANION_SIZE} />}
           <View accessible style={styles.labels}>
             <Text variant="secondary">{translate('settings.signedInAs')}</Text>
             <Text variant="rowStrong">{email ?? translate('settings.appleAccount')}</Text>
