@@ -97,7 +97,9 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
           />
         </SceneStage>
         <TaskView task={task} position={position} isRunning={isActive} />
-        {outcomes.length === 0 && <BeforePhotoOffer sessionId={session.id} />}
+        {outcomes.length === 0 && task.type === 'step' && (
+          <BeforePhotoOffer sessionId={session.id} />
+        )}
       </View>
       <SessionCompanion
         session={session}
