@@ -15,7 +15,7 @@ const DEV_API_PORT = 8000;
 
 /** Defaults to the computer that serves the bundle, which a phone on its network can reach. */
 function getApiUrl(): string {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (apiUrl !== undefined) return apiUrl;
   const host =
     Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
