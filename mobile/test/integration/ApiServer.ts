@@ -1,15 +1,33 @@
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { request as createRequest } from 'node:http';
 import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { json } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { AxiosError, type AxiosAdapter } from 'axios';
 
 const DATABASE_NAME = 'tidytuft_integration';
 const BACKEND_DIRECTORY = join(__dirname, '../../../backend');
-const SYNC_TABLES = ['sync_syncstate', 'sync_syncedrecord'];
+const SYNC_TABLES = ['sync_syncstate', 'sync_syncedrecord', 'photos_photo'];
+const IMAGE = readFileSync(join(__dirname, 'photo.png'));
+const BOUNDARY = 'tidytuft-boundary';
+
+/** The fake file system holds text, so every upload carries `IMAGE` instead. */
+function encodeUpload(form: FormData) {
+  const getHeader = (name: string) =>
+    `--${BOUNDARY}\r\nContent-Disposition: form-data; name="${name}"`;
+  const fields = ['roomId', 'key', 'updatedAt'].map(
+    (name) => `${getHeader(name)}\r\n\r\n${String(form.getAll(name)[0])}\r\n`,
+  );
+  return Buffer.concat([
+    Buffer.from(`${fields.join('')}${getHeader('file')}; filename="photo.png"\r\n\r\n`),
+    IMAGE,
+    Buffer.from(`\r\n--${BOUNDARY}--\r\n`),
+  ]);
+}
 
 function getDatabaseUrl(databaseName: string) {
   return (process.env.DATABASE_URL || 'postgres:///').replace(
@@ -34,6 +52,7 @@ async function findFreePort() {
 /** The Django dev server on an empty database of its own. */
 export class ApiServer {
   private port = 0;
+  private readonly mediaRoot = mkdtempSync(join(tmpdir(), 'tidytuft-media-'));
   private process?: ChildProcess;
 
   async start() {
@@ -41,7 +60,11 @@ export class ApiServer {
     this.port = await findFreePort();
     this.process = spawn('poetry', ['run', 'python', '-m', 'dev', '--port', `${this.port}`], {
       cwd: BACKEND_DIRECTORY,
-      env: { ...process.env, DATABASE_URL: getDatabaseUrl(DATABASE_NAME) },
+      env: {
+        ...process.env,
+        DATABASE_URL: getDatabaseUrl(DATABASE_NAME),
+        MEDIA_ROOT: this.mediaRoot,
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     while (!(await this.send('GET', '/health').catch(() => null))) {
@@ -54,6 +77,7 @@ export class ApiServer {
 
   async stop() {
     if (this.process?.kill()) await once(this.process, 'exit');
+    rmSync(this.mediaRoot, { recursive: true });
   }
 
   /** Replaces the account's previous backup. */
@@ -70,22 +94,25 @@ export class ApiServer {
   /** React Native's build of axios has no adapter for Node. */
   readonly adapter: AxiosAdapter = async (config) => {
     const path = `${config.url}?${new URLSearchParams(config.params)}`;
-    const reply = await this.send(
-      config.method ?? 'GET',
-      path,
-      config.headers.toJSON(),
-      config.data,
-    );
+    const isUpload = config.data instanceof FormData;
+    const headers = {
+      ...config.headers.toJSON(),
+      ...(isUpload && { 'Content-Type': `multipart/form-data; boundary=${BOUNDARY}` }),
+    };
+    const body = isUpload ? encodeUpload(config.data) : config.data;
+    const reply = await this.send(config.method ?? 'GET', path, headers, body);
     const response = { ...reply, statusText: '', headers: {}, config };
     if (reply.status < 400) return response;
     throw new AxiosError(`Status ${reply.status}`, undefined, config, null, response);
   };
 
-  private async send(method: string, path: string, headers = {}, body?: string) {
+  private async send(method: string, path: string, headers = {}, body?: string | Buffer) {
     const options = { host: '127.0.0.1', port: this.port, method, path, headers };
     const [response] = await once(createRequest(options).end(body), 'response');
     const status: number = response.statusCode;
-    return { status, data: status === 204 ? void response.resume() : await json(response) };
+    const content = await buffer(response);
+    const isJson = response.headers['content-type'] === 'application/json';
+    return { status, data: isJson ? JSON.parse(content.toString()) : content };
   }
 
   private getCopySql(accountId: string, sourcePrefix: string, targetPrefix: string) {

@@ -1,25 +1,34 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
+import { and, eq } from 'drizzle-orm';
 
 import type { AccountScope } from '../../src/accountScope';
 import { openAccount } from '../../src/actions/accountScope';
 import { getApiErrorCode } from '../../src/api/apiError';
 import { createApiClient } from '../../src/api/client';
 import type { SignInResult } from '../../src/api/generated';
+import { photos, photoVersions } from '../../src/db/schema/photos';
 import { RECORD_KINDS, SYNCED_TABLES, type RecordKind } from '../../src/db/syncedTables';
+import { photoUploadJob } from '../../src/sync/photoUploadJob';
 import { syncRecords } from '../../src/sync/recordJob';
 import { TestDevice } from '../TestDevice';
 import type { ApiServer } from './ApiServer';
 
 export const FAULTS = ['lostRequest', 'lostResponse', 'repeated', 'repeatedLater'] as const;
 
+const JOBS = { records: syncRecords, photos: photoUploadJob.run };
+
 /** Small, so that faults fall between pages and children precede their rooms. */
-const PAGE_SIZE = 4;
+const PLANNED_PAGE_SIZE = 4;
 
 /** What happens to one request. */
 export interface RequestPlan {
   fault: (typeof FAULTS)[number] | null;
   /** Runs after the server has answered, and before the device sees the answer. */
   onResponse?: () => Promise<void>;
+}
+
+export function ignoreNetworkError(error: unknown) {
+  if (getApiErrorCode(error) !== 'network_error') throw error;
 }
 
 /** A device with real SQLite and the app's sync engine, on an unreliable link to `server`. */
@@ -41,15 +50,32 @@ export class SyncClient {
     return client;
   }
 
-  /** A lost message ends the sync, as it would until the scheduler's retry. */
-  async sync(requestPlans: RequestPlan[] = []) {
-    for (const request of this.delayedRequests.splice(0)) await this.server.adapter(request);
-    this.requestPlans = [...requestPlans];
-    try {
-      await syncRecords(this.scope);
-    } catch (error) {
-      if (getApiErrorCode(error) !== 'network_error') throw error;
+  /** A lost message ends the job, as it would until the scheduler's retry. */
+  async runJob(jobName: keyof typeof JOBS, requestPlans: RequestPlan[] = []) {
+    for (const request of this.delayedRequests.splice(0)) {
+      // Nobody receives the response, which can be `room_deleted`.
+      await this.server.adapter(request).catch(() => undefined);
     }
+    this.requestPlans = [...requestPlans];
+    await JOBS[jobName](this.scope).catch(ignoreNetworkError);
+    this.requestPlans = [];
+  }
+
+  async sync() {
+    await this.runJob('records');
+    await this.runJob('photos');
+  }
+
+  /** A null `fileId` is a removed photo. */
+  listPhotoSlots() {
+    const { sessionId, slot, updatedAt } = photoVersions;
+    return this.scope.database.read((executor) =>
+      executor
+        .select({ sessionId, updatedAt, fileId: photos.fileId })
+        .from(photoVersions)
+        .leftJoin(photos, and(eq(photos.sessionId, sessionId), eq(photos.slot, slot)))
+        .orderBy(sessionId),
+    );
   }
 
   listRows(kind: RecordKind) {
@@ -62,12 +88,14 @@ export class SyncClient {
   }
 
   listAllRows() {
-    return Promise.all(RECORD_KINDS.map((kind) => this.listRows(kind)));
+    return Promise.all([...RECORD_KINDS.map((kind) => this.listRows(kind)), this.listPhotoSlots()]);
   }
 
   private readonly adapter: AxiosAdapter = async (config) => {
-    const { fault, onResponse } = this.requestPlans.shift() ?? { fault: null };
-    if (config.method === 'get') config.params.pageSize = PAGE_SIZE;
+    const requestPlan = this.requestPlans.shift();
+    if (requestPlan === undefined) return this.server.adapter(config);
+    const { fault, onResponse } = requestPlan;
+    if (config.method === 'get') config.params.pageSize = PLANNED_PAGE_SIZE;
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (fault === 'lostRequest') throw networkError;
     if (fault === 'repeated') await this.server.adapter(config);
