@@ -5,7 +5,7 @@ import json
 from collections.abc import Iterator
 from datetime import timedelta
 from typing import Any, TypeVar
-from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 from django.core import signing
 from django.db.models import Model, QuerySet
@@ -63,7 +63,10 @@ def generate_archive(user: User) -> Iterator[bytes]:
     with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
         archive.writestr("account.json", _encode_json(AccountSerializer(user).data))
         for kind in RecordKind.values:
-            with archive.open(f"{kind}s.json", "w") as file:
+            # Given only a name, ZipFile.open dates the entry 1980.
+            entry = ZipInfo(f"{kind}s.json", timezone.localtime().timetuple()[:6])
+            entry.compress_type = ZIP_DEFLATED
+            with archive.open(entry, "w") as file:
                 for text in _generate_json_array(user, kind):
                     file.write(text)
                     yield buffer.take_content()

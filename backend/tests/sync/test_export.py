@@ -46,6 +46,12 @@ def test_archive_holds_the_account_and_every_page_of_records(client, user, monke
     assert json.loads(archive.read("checkIns.json")) == check_ins
 
 
+def test_archive_entries_have_the_date_of_the_export(client):
+    archive = download_archive(client)
+
+    assert {entry.date_time[0] for entry in archive.infolist()} == {timezone.now().year}
+
+
 def test_archive_holds_the_full_size_photos(client):
     upload_photo(client)
 

@@ -1,3 +1,5 @@
+import json
+
 import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
@@ -124,6 +126,15 @@ def test_invalid_record_is_refused_alone_and_names_its_field(client, kind, recor
     assert (refusal["id"], refusal["code"]) == (record["id"], "invalid_record")
     assert refusal["message"].startswith(f"{field_name}: ")
     assert pull_records(client, "room") == [build_room()]
+
+
+def test_unpaired_surrogate_in_a_refusal_does_not_fail_the_push(client):
+    records = {"room": [build_room()], "checkIn": [build_check_in(id="\ud83e", mood="\ud83e")]}
+    body = json.dumps({"records": records, "deletedPlanIds": []})
+
+    response = client.post("/sync", body, content_type="application/json")
+
+    assert [code for _, code in list_refusals(response)] == ["invalid_record"]
 
 
 def test_oversized_batch_is_refused_with_its_limit(client):
