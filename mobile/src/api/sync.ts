@@ -2,12 +2,20 @@ import type { AxiosInstance } from 'axios';
 
 import type { ExportLink, PullPage, PushRequest, PushResult } from './generated';
 
+/** A full batch that timed out on a slow link would block the outbox at every retry. */
+const PUSH_TIMEOUT_MS = 90_000;
+
 export async function pushChanges(client: AxiosInstance, body: PushRequest): Promise<PushResult> {
-  return (await client.post<PushResult>('/sync', body)).data;
+  return (await client.post<PushResult>('/sync', body, { timeout: PUSH_TIMEOUT_MS })).data;
 }
 
-export async function pullChanges(client: AxiosInstance, cursor: number): Promise<PullPage> {
-  return (await client.get<PullPage>('/sync', { params: { cursor } })).data;
+/** Without `pageSize`, the server sends its largest page. */
+export async function pullChanges(
+  client: AxiosInstance,
+  cursor: number,
+  pageSize?: number,
+): Promise<PullPage> {
+  return (await client.get<PullPage>('/sync', { params: { cursor, pageSize } })).data;
 }
 
 export async function pushRoomDeletion(client: AxiosInstance, roomId: string): Promise<void> {

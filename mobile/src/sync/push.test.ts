@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { createPlanFixture, createRoomFixture, startSessionFixture } from '../../test/factories';
 import type { FakeServer } from '../../test/fakes/FakeServer';
 import { SYNC_EPOCH } from '../../test/fakes/pullPage';
@@ -123,4 +125,17 @@ it('is triggered by a queued change, and not by a write that queues nothing', as
   await scope.database.read(getBackupStatus);
 
   expect(trigger).toHaveBeenCalledTimes(1);
+});
+
+it('completes a push on a link that needs a minute for it', async () => {
+  const { scope, server } = await createSyncedDevice();
+  scope.api.defaults.adapter = (config) =>
+    config.method === 'post' && Number(config.timeout) < 60_000
+      ? Promise.reject(new AxiosError('Timeout', AxiosError.ECONNABORTED, config))
+      : server.adapter(config);
+  await createRoomFixture(scope);
+
+  await syncRecords(scope);
+
+  expect(listPushedRecords(server, 'room')).toHaveLength(1);
 });
