@@ -9,11 +9,10 @@ export async function pushChanges(client: AxiosInstance, body: PushRequest): Pro
   return (await client.post<PushResult>('/sync', body, { timeout: PUSH_TIMEOUT_MS })).data;
 }
 
-/** Without `pageSize`, the server sends its largest page. */
 export async function pullChanges(
   client: AxiosInstance,
   cursor: number,
-  pageSize?: number,
+  pageSize: number,
 ): Promise<PullPage> {
   return (await client.get<PullPage>('/sync', { params: { cursor, pageSize } })).data;
 }

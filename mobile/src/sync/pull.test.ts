@@ -257,3 +257,12 @@ describe('photos', () => {
     });
   });
 });
+
+it('requests short pages during an active session', async () => {
+  const { scope, server } = await createSignedInDevice();
+  await startSessionFixture(scope, await createPlanFixture(scope));
+
+  await pullAllPages(scope);
+
+  expect(server.getRequests('GET /sync')[0].params.pageSize).toBe(50);
+});
