@@ -120,7 +120,9 @@ export const longTextTour: Tour = {
   },
   'long-resume': async ({ page }) => {
     await pressButton(page, 'Pause');
-    await pressButton(page, 'Finish later', 'Pick up where you left off');
+    await pressButton(page, 'Finish later');
+    await openTab(page, 'Home');
+    await waitForText(page, 'Pick up where you left off');
   },
   'long-celebration': async ({ page }) => {
     await pressButton(page, 'Resume');

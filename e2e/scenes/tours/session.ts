@@ -43,7 +43,8 @@ export const endingTour: Tour = {
     await pressButton(page, 'Pause');
     await pressButton(page, 'Finish later');
     await pressButton(page, 'Kitchen', 'Plans');
-    await pressButton(page, /^Start (?!Stovetop)/, 'You’re partway through something');
+    await pressButton(page, /^All starter plans/);
+    await pressButton(page, 'Start One clear counter', 'You’re partway through something');
   },
   'remainder-offer': async ({ page }) => {
     await relaunchApp(page, {

@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 type TextProps = { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
 type Fiber = { memoizedProps: TextProps | null; return: Fiber | null };
 
-const TEXT_SELECTOR = '[dir=auto], [dir=auto] span, input, textarea';
+const TEXT_SELECTOR = '[dir=auto], [dir=auto] span, input:not([type=time]), textarea';
 const FONT_SCALE_CSS = `
 [data-scaled] { font-size: var(--font-size) !important; line-height: var(--line-height) !important }
 `;

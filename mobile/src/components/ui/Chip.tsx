@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing, useTheme } from '../../theme';
+import { radii, sizes, spacing, useIsLargeText, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type PressHandler, Touchable } from './Touchable';
@@ -16,6 +16,7 @@ type ChipProps = {
 
 export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const tone = isSelected ? 'onAccent' : 'primary';
 
   return (
@@ -31,7 +32,12 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactElem
       ]}
     >
       {icon && <Icon name={icon} size={sizes.iconSmall} tone={tone} />}
-      <Text variant="buttonSmall" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="buttonSmall"
+        tone={tone}
+        numberOfLines={isLargeText ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -46,7 +52,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.sheet,
   },
   withIcon: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },

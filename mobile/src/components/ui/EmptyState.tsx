@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventOrphan } from '../../locales/format';
 import { spacing } from '../../theme';
 import type { Action } from './action';
 import { Button } from './Button';
@@ -26,8 +27,8 @@ export function EmptyState({
         {title}
       </Text>
       {message ? (
-        <Text tone="secondary" align="center">
-          {message}
+        <Text tone="secondary" align="center" style={styles.message}>
+          {preventOrphan(message)}
         </Text>
       ) : null}
       {action && <Button {...action} style={styles.action} />}
@@ -44,5 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
   },
+  message: { maxWidth: 300 },
   action: { marginTop: spacing.sm },
 });

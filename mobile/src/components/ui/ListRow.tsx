@@ -65,7 +65,9 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {hasChevron && <Icon name="chevron-forward" size={sizes.iconSmall} tone="secondary" />}
+      {hasChevron && !isLargeText && (
+        <Icon name="chevron-forward" size={sizes.iconSmall} tone="secondary" />
+      )}
     </>
   );
 

@@ -7,6 +7,7 @@ import { FOOTER_FADE_HEIGHT, FooterFade } from './FooterFade';
 import { useBottomInset } from './insets';
 import { IsInSheetContext } from './sheetContext';
 import { Text } from './Text';
+import { getTitleVariant } from './titleVariant';
 
 export type SheetContentProps = {
   title: string;
@@ -14,9 +15,6 @@ export type SheetContentProps = {
   /** Pinned below the scrolling content and above the keyboard. */
   footer?: ReactNode;
 };
-
-/** A longer title, such as one with a plan's name, would take three lines in the `title` variant. */
-const MAX_LARGE_TITLE_LENGTH = 36;
 
 export function SheetContent({ title, children, footer }: SheetContentProps): ReactElement {
   const { colors } = useTheme();
@@ -28,7 +26,7 @@ export function SheetContent({ title, children, footer }: SheetContentProps): Re
     <IsInSheetContext value>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={styles.content}>
-          <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}>{title}</Text>
+          <Text variant={getTitleVariant(title)}>{title}</Text>
           {children}
         </View>
         <View style={{ height: footer ? footerHeight + FOOTER_FADE_HEIGHT : bottomInset }} />

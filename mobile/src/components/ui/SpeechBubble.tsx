@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventOrphan } from '../../locales/format';
 import { radii, spacing, useTheme } from '../../theme';
 import { Text } from './Text';
 
@@ -17,16 +18,17 @@ export function SpeechBubble({ text, leading }: SpeechBubbleProps): ReactElement
     <View style={styles.row}>
       {leading}
       <View style={[styles.bubble, { backgroundColor: colors.surface }]}>
-        <Text>{text}</Text>
+        <Text>{preventOrphan(text)}</Text>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   bubble: {
     flexShrink: 1,
+    alignSelf: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

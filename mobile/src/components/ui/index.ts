@@ -26,6 +26,7 @@ export { Spinner } from './Spinner';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField, type TextFieldRef } from './TextField';
+export { getTitleVariant } from './titleVariant';
 export { useToast } from './ToastProvider';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';

@@ -27,6 +27,7 @@ export function CelebrationScreen({
         <View style={styles.container}>
           <Screen
             hasGradient
+            isFooterAlwaysPinned
             footer={
               <>
                 <CelebrationActions session={session} onShowHome={showHome} />

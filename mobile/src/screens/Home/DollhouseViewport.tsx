@@ -8,7 +8,7 @@ import { spacing, useTheme } from '../../theme';
 type DollhouseViewportProps = Omit<ComponentProps<typeof Dollhouse>, 'width'>;
 
 /** Below this height, as with large type, the whole screen scrolls. */
-const MIN_HEIGHT = 180;
+const MIN_HEIGHT = 160;
 /** A house that fits only below this fraction of the width is too small to read, so it scrolls. */
 const MIN_WIDTH_FRACTION = 0.55;
 const TRANSPARENT_ALPHA = '00';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Companion, CompanionMessage } from '../../components/companion';
-import { Icon, Text, Touchable } from '../../components/ui';
+import { getTitleVariant, Icon, Text, Touchable } from '../../components/ui';
 import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { formatStepSummary, joinFacts } from '../../locales/format';
@@ -29,7 +29,7 @@ export function PlanHeading({ editor, roomName }: PlanHeadingProps): ReactElemen
             onPress={sheet.open}
             style={styles.titleButton}
           >
-            <Text variant="title">
+            <Text variant={getTitleVariant(title)}>
               {title} <Icon name="create-outline" size={sizes.iconSmall} tone="secondary" />
             </Text>
           </Touchable>

@@ -14,6 +14,7 @@ export function AiConsentSection(): ReactElement {
     <>
       <SectionHeader title={translate('settings.aiTitle')} />
       <SwitchRow
+        icon="bulb-outline"
         title={translate('settings.aiConsent')}
         subtitle={translate('settings.aiConsentHint')}
         value={hasAiConsent}

@@ -10,6 +10,8 @@ import { radii, spacing, useIsLargeText, useTheme } from '../../theme';
 import { QuotaMeter } from './QuotaMeter';
 
 const COMPANION_SIZE = 56;
+/** An address has no spaces to wrap at. */
+const MAX_EMAIL_FONT_SCALE = 1.4;
 
 export function ProfileSection(): ReactElement {
   const isLargeText = useIsLargeText();
@@ -24,7 +26,9 @@ export function ProfileSection(): ReactElement {
           {!isLargeText && <Companion pose="idle" size={COMPANION_SIZE} />}
           <View accessible style={styles.labels}>
             <Text variant="secondary">{translate('settings.signedInAs')}</Text>
-            <Text variant="rowStrong">{email ?? translate('settings.appleAccount')}</Text>
+            <Text variant="rowStrong" maxFontSizeMultiplier={MAX_EMAIL_FONT_SCALE}>
+              {email ?? translate('settings.appleAccount')}
+            </Text>
           </View>
         </View>
         <QuotaMeter />

@@ -14,9 +14,9 @@ import { useSaveStarterPlan } from '../../hooks/suggestions';
 import { translate } from '../../locales';
 import { formatStepSummary, joinFacts } from '../../locales/format';
 import type { StackScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 
-const COMPANION_SIZE = 84;
+const COMPANION_SIZE = 76;
 
 /** Read-only, so looking at a starter plan stores nothing. */
 export function StarterPreviewScreen({
@@ -28,6 +28,7 @@ export function StarterPreviewScreen({
   const saveStarterPlan = useSaveStarterPlan();
   const { launchSession } = useSessionLauncher();
 
+  const isLargeText = useIsLargeText();
   const plan = findStarterPlan(params.starterId);
   const room = rooms.data?.find(({ id }) => id === params.roomId);
   if (!plan || !room || !roomPlans.data) return <PlanFallbackScreen queries={[rooms, roomPlans]} />;
@@ -54,7 +55,7 @@ export function StarterPreviewScreen({
           <Text variant="title">{plan.title}</Text>
           <Text tone="secondary">{joinFacts(room.name, formatStepSummary(plan.steps))}</Text>
         </View>
-        <Companion pose="idle" size={COMPANION_SIZE} />
+        {!isLargeText && <Companion pose="idle" size={COMPANION_SIZE} />}
       </View>
       {plan.steps.map(({ text, estMinutes }, index) => (
         <ListRow
@@ -70,6 +71,11 @@ export function StarterPreviewScreen({
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingBottom: spacing.xs,
+  },
   labels: { flex: 1, gap: spacing.xxs },
 });
