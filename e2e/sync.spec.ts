@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { APIRequestContext, Page } from '@playwright/test';
 import { expect, test as baseTest } from './support/fixtures.ts';
 import { addRoom, getButton, getText, openTab, setNetworkCut, signIn } from './support/flows.ts';
@@ -68,4 +69,42 @@ test('deleting the account signs the other device out', async ({ secondPage, api
   await api.delete('/account');
 
   await expect(getButton(secondPage, 'Continue with email')).toBeVisible();
+});
+
+test('a plan generated elsewhere counts against this device’s quota', async ({
+  secondPage,
+  api,
+}) => {
+  await openTab(secondPage, 'Settings');
+  await expect(getText(secondPage, '0 of 3')).toBeVisible();
+
+  await api.post('/plans/generate', {
+    data: { text: 'wipe stovetop', roomName: 'Kitchen' },
+    headers: { 'Idempotency-Key': randomUUID() },
+  });
+
+  await expect(getText(secondPage, '1 of 3')).toBeVisible();
+});
+
+test('signing out warns of a change that is not backed up', async ({ secondPage }) => {
+  await setNetworkCut(secondPage, true);
+  await addRoom(secondPage, 'Bathroom');
+  await openTab(secondPage, 'Settings');
+  await expect(getText(secondPage, '1 change is waiting')).toBeVisible();
+
+  await getButton(secondPage, 'Sign out').click();
+
+  await expect(getText(secondPage, /^1 change isn’t backed up yet/)).toBeVisible();
+});
+
+test('a purchase makes the other device Pro', async ({ page, secondPage }) => {
+  const getUpgradeButton = (device: Page) => getButton(device, /^Get Tidytuft Pro/);
+  await openTab(secondPage, 'Settings');
+  await expect(getUpgradeButton(secondPage)).toBeVisible();
+  await openTab(page, 'Settings');
+  await getUpgradeButton(page).click();
+
+  await getButton(page, /^Subscribe for/).click();
+
+  await expect(getUpgradeButton(secondPage)).toBeHidden();
 });
