@@ -57,7 +57,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function openTab(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+  await userEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${name}`) }));
 }
 
 /** Replaces the text of the field that has `label`. */

@@ -70,7 +70,7 @@ export const historyTour: Tour = {
     await relaunchApp(page);
     await openTab(page, 'Letters');
   },
-  letter: ({ page }) => pressButton(page, /^(?!Unread).+, \w{3} \d+(, \d{4})?$/, 'Tuft'),
+  letter: ({ page }) => pressButton(page, /^Four weeks of showing up/, 'Tuft'),
   'rooms-5': async ({ page }) => {
     await pressButton(page, 'Back');
     await openTab(page, 'Rooms');

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 
 import { Icon, type IconName, Touchable, useBottomInset, useTabBarInset } from '../components/ui';
 import { translate } from '../locales';
+import { joinFacts } from '../locales/format';
 import { motion, radii, sizes, spacing, useTheme } from '../theme';
 
 const TAB_WIDTH = 58;
@@ -64,9 +65,11 @@ export function MainTabBar({
               <Touchable
                 key={route.key}
                 role="tab"
-                aria-label={options?.tabBarAccessibilityLabel}
+                aria-label={joinFacts(
+                  options?.tabBarAccessibilityLabel ?? null,
+                  hasBadge ? translate('tabs.unread') : null,
+                )}
                 aria-selected={isSelected}
-                aria-valuetext={hasBadge ? translate('tabs.unread') : undefined}
                 onPress={() => selectTab(route, isSelected)}
                 style={styles.tab}
               >

@@ -31,7 +31,12 @@ export const SceneBackdrop = memo(function SceneBackdrop({
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <Image source={still} contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image
+        source={still}
+        contentFit="cover"
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
       {hasVideo && <VideoLoop key={scene} source={video} />}
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.gradientTint, opacity }]} />
     </View>

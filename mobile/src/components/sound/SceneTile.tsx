@@ -24,7 +24,11 @@ export function SceneTile({ scene, isSelected, onPress }: SceneTileProps): React
     >
       <View style={[styles.picture, { backgroundColor: colors.accentContainer }]}>
         {scene !== 'none' && (
-          <Image source={SCENE_MEDIA[scene].still} style={StyleSheet.absoluteFill} />
+          <Image
+            source={SCENE_MEDIA[scene].still}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
         )}
         <View
           style={[

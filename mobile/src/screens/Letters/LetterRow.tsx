@@ -13,11 +13,12 @@ type LetterRowProps = { letter: DeliveredLetter; today: LocalDate; onPress: () =
 export function LetterRow({ letter, today, onPress }: LetterRowProps): ReactElement {
   const { title, body, isRead, deliveredOn } = letter;
   const isLargeText = useIsLargeText();
+  const [preview = ''] = body.split('\n');
   const day = formatPastDay(deliveredOn, today);
 
   return (
     <Touchable
-      aria-label={joinFacts(isRead ? null : translate('letters.unread'), title, day)}
+      aria-label={joinFacts(isRead ? null : translate('letters.unread'), title, day, preview)}
       onPress={onPress}
       style={styles.row}
     >
@@ -35,7 +36,7 @@ export function LetterRow({ letter, today, onPress }: LetterRowProps): ReactElem
           </Text>
         </View>
         <Text variant="secondary" numberOfLines={2}>
-          {body}
+          {preview}
         </Text>
       </View>
     </Touchable>
