@@ -6,7 +6,7 @@ import {
   dequeueDeferredCompletions,
   findEarlierCompletionDate,
 } from '../db/deferredCompletions';
-import { findLetter, listLetters } from '../db/letters';
+import { findLetter, listLetterQueue, listLetters } from '../db/letters';
 import { listRooms, type RoomSummary } from '../db/rooms';
 import type { Session } from '../db/sessions';
 import { saveRecord } from '../db/syncedRecords';
@@ -51,7 +51,7 @@ export async function deliverDueLetter(executor: Executor, now: number): Promise
   // The letter that another device delivered today may not have been pulled yet.
   if ((await getSyncState(executor)).isRestoring) return;
   const today = toLocalDate(now);
-  const letter = findDueLetter(await listLetters(executor), today);
+  const letter = findDueLetter(await listLetterQueue(executor, today), today);
   if (letter !== null) await saveRecord(executor, 'letter', { ...letter, deliveredOn: today }, now);
 }
 
@@ -92,13 +92,14 @@ async function saveEarnedLetters(
   { today, cleanedDates, room }: PriorState,
   now: number,
 ): Promise<void> {
-  const existingLetters = await listLetters(executor);
   const earnedLetters = getEarnedLetters({
     today,
     cleanedDates,
     room: { ...room, createdOn: toLocalDate(room.createdAt) },
   });
+  if (earnedLetters.length === 0) return;
 
+  const existingLetters = await listLetters(executor);
   for (const { id, trigger, weekCount } of earnedLetters) {
     if (existingLetters.some((letter) => letter.id === id)) continue;
     const usedNumbers = existingLetters

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, or } from 'drizzle-orm';
 
 import type { LocalDate } from '../domain/localDate';
 import type { Executor } from './database';
@@ -16,6 +16,12 @@ export async function listDeliveredLetters(executor: Executor): Promise<Delivere
   return (await listLetters(executor)).filter(
     (letter): letter is DeliveredLetter => letter.deliveredOn !== null,
   );
+}
+
+/** Returns the waiting letters, and the deliveries that can block one on `today`. */
+export function listLetterQueue(executor: Executor, today: LocalDate): Promise<Letter[]> {
+  const isQueued = or(isNull(letters.deliveredOn), gte(letters.deliveredOn, today));
+  return executor.select().from(letters).where(isQueued);
 }
 
 export async function hasUnreadLetter(executor: Executor): Promise<boolean> {

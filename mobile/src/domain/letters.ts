@@ -1,4 +1,10 @@
-import { countDaysSince, getLatestValidDate, pickByDate, type LocalDate } from './localDate';
+import {
+  addLocalDays,
+  countDaysSince,
+  getLatestValidDate,
+  pickByDate,
+  type LocalDate,
+} from './localDate';
 import { calculateStreak } from './streak';
 
 /** In order of delivery. */
@@ -10,6 +16,8 @@ export const TEMPLATE_NUMBERS = [1, 2, 3, 4, 5, 6] as const;
 export type TemplateNumber = (typeof TEMPLATE_NUMBERS)[number];
 
 const STREAK_MILESTONES = [2, 4, 8] as const;
+/** A streak that fills this window is past every milestone, so earlier dates need no parsing. */
+const STREAK_WINDOW_DAYS = 7 * (Math.max(...STREAK_MILESTONES) + 2);
 const MIN_ABSENCE_DAYS = 14;
 
 export interface EarnedLetter {
@@ -58,8 +66,10 @@ function getAbsenceLetter({ today, cleanedDates, room }: CompletionContext): Ear
 }
 
 function getStreakLetter({ today, cleanedDates }: CompletionContext): EarnedLetter | null {
-  const previousStreak = calculateStreak(cleanedDates, today);
-  const streak = calculateStreak([...cleanedDates, today], today);
+  const firstDate = addLocalDays(today, -STREAK_WINDOW_DAYS);
+  const recentDates = cleanedDates.filter((date) => date >= firstDate);
+  const previousStreak = calculateStreak(recentDates, today);
+  const streak = calculateStreak([...recentDates, today], today);
   const weekCount = STREAK_MILESTONES.find((milestone) => milestone === streak.current);
   if (weekCount === undefined || streak.current === previousStreak.current) return null;
   return { id: `streak:${streak.lastCountedWeek}`, trigger: 'streak', weekCount };
