@@ -1,8 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { RoomSheet } from '../components/rooms/RoomSheet';
 import { useHasUnreadLetter } from '../hooks/letters';
+import { useSheetState } from '../hooks/useSheetState';
 import { translate } from '../locales';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { LettersScreen } from '../screens/Letters/LettersScreen';
@@ -16,7 +17,7 @@ import { useReminderTap } from './useReminderTap';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs({ navigation }: StackScreenProps<'Tabs'>): ReactElement {
-  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+  const roomSheet = useSheetState();
   const hasUnreadLetter = useHasUnreadLetter();
   useReminderTap(navigation);
 
@@ -26,9 +27,7 @@ export function MainTabs({ navigation }: StackScreenProps<'Tabs'>): ReactElement
       <MainTabBar
         {...props}
         addLabel={translate(isRoomsTab ? 'tabs.addRoom' : 'tabs.addChore')}
-        onAddPress={() =>
-          isRoomsTab ? setIsRoomSheetOpen(true) : navigation.navigate('DescribeChore')
-        }
+        onAddPress={() => (isRoomsTab ? roomSheet.open() : navigation.navigate('DescribeChore'))}
       />
     );
   }
@@ -64,7 +63,7 @@ export function MainTabs({ navigation }: StackScreenProps<'Tabs'>): ReactElement
           options={{ tabBarAccessibilityLabel: translate('tabs.settings') }}
         />
       </Tabs.Navigator>
-      <RoomSheet isOpen={isRoomSheetOpen} onClose={() => setIsRoomSheetOpen(false)} />
+      <RoomSheet isOpen={roomSheet.isOpen} onClose={roomSheet.close} />
     </>
   );
 }

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { PhotoTarget } from '../../domain/photo';
 import { useRemovePhoto } from '../../hooks/photos';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { ActionSheet, ConfirmSheet, type ActionSheetItem } from '../ui';
 import { useErrorToast } from '../useErrorToast';
@@ -20,8 +21,8 @@ export function PhotoMenu({ target, hasPhoto, children }: PhotoMenuProps): React
   const capture = usePhotoCapture(target);
   const removePhoto = useRemovePhoto();
   const runWithErrorToast = useErrorToast();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const menu = useSheetState();
+  const removalSheet = useSheetState();
 
   const actions: ActionSheetItem[] = [
     {
@@ -39,31 +40,31 @@ export function PhotoMenu({ target, hasPhoto, children }: PhotoMenuProps): React
     icon: 'trash-outline',
     label: translate('photos.remove'),
     isDestructive: true,
-    onPress: () => setIsConfirmingRemoval(true),
+    onPress: removalSheet.open,
   };
 
   function openMenu(): void {
     Keyboard.dismiss();
-    setIsMenuOpen(true);
+    menu.open();
   }
 
   async function confirmRemoval(): Promise<void> {
     await removePhoto(target);
-    setIsConfirmingRemoval(false);
+    removalSheet.close();
   }
 
   return (
     <>
       {children(openMenu, capture.pendingSource !== null)}
       <ActionSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
+        isOpen={menu.isOpen}
+        onClose={menu.close}
         title={translate(`photos.slot.${'slot' in target ? target.slot : 'before'}`)}
         actions={hasPhoto ? [...actions, removeAction] : actions}
       />
       <ConfirmSheet
-        isOpen={isConfirmingRemoval}
-        onClose={() => setIsConfirmingRemoval(false)}
+        isOpen={removalSheet.isOpen}
+        onClose={removalSheet.close}
         title={translate('photos.removeTitle')}
         message={translate('photos.removeMessage')}
         confirmLabel={translate('photos.confirmRemove')}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Room } from '../../db/rooms';
 import { listSuggestedRoomTypes } from '../../domain/roomSuggestions';
 import { useCreateRoom, useRooms, useUpdateRoom } from '../../hooks/rooms';
+import { useOpenCount } from '../../hooks/useOpenCount';
 import { translate } from '../../locales';
 import { Button, Sheet, Text, TextField } from '../ui';
 import { RoomSuggestions } from './RoomSuggestions';
@@ -21,13 +22,10 @@ type RoomSheetProps = {
 /** Mounts a new form for each opening. */
 export function RoomSheet(props: RoomSheetProps): ReactElement | null {
   const rooms = useRooms();
-  const [opening, setOpening] = useState({ isOpen: false, count: 0 });
-  if (props.isOpen !== opening.isOpen) {
-    setOpening({ isOpen: props.isOpen, count: opening.count + Number(props.isOpen) });
-  }
+  const openCount = useOpenCount(props.isOpen);
 
-  if (opening.count === 0 || rooms.isPending) return null;
-  return <RoomFormSheet key={opening.count} {...props} rooms={rooms.data ?? []} />;
+  if (openCount === 0 || rooms.isPending) return null;
+  return <RoomFormSheet key={openCount} {...props} rooms={rooms.data ?? []} />;
 }
 
 type RoomFormSheetProps = RoomSheetProps & { rooms: readonly Room[] };

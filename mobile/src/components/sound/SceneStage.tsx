@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AudioMode } from '../../domain/account';
 import { usePreferences } from '../../hooks/account';
 import type { SessionPlayback } from '../../hooks/sound';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { sizes, spacing } from '../../theme';
 import { IconButton } from '../ui';
@@ -23,7 +24,7 @@ const MIN_ASPECT_RATIO = 1.15;
 /** Shows `children` in the ambient scene, with the sound's controls in the upper corners. */
 export function SceneStage({ mode, isActive, playback, children }: SceneStageProps): ReactElement {
   const { ambientScene: scene } = usePreferences();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
   const { width: windowWidth } = useWindowDimensions();
   const width = Math.min(windowWidth, sizes.maxContentWidth) - 2 * spacing.screenInset;
   const { isInterrupted, replay } = playback;
@@ -48,10 +49,10 @@ export function SceneStage({ mode, isActive, playback, children }: SceneStagePro
           icon={SCENE_ICONS[scene]}
           label={translate('sound.changeScene', { scene: translate(`sound.scenes.${scene}`) })}
           tone="accent"
-          onPress={() => setIsSheetOpen(true)}
+          onPress={sheet.open}
         />
       </View>
-      <SceneSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <SceneSheet isOpen={sheet.isOpen} onClose={sheet.close} />
     </View>
   );
 }

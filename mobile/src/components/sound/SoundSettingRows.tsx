@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePreferences, useUpdatePreferences } from '../../hooks/account';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { ListRow, SwitchRow } from '../ui';
 import { useErrorToast } from '../useErrorToast';
@@ -11,7 +12,7 @@ export function SoundSettingRows(): ReactElement {
   const { ambientScene, shouldPlayWhenLocked } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const runWithErrorToast = useErrorToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
   const hasScene = ambientScene !== 'none';
 
   return (
@@ -22,7 +23,7 @@ export function SoundSettingRows(): ReactElement {
         value={translate(`sound.scenes.${ambientScene}`)}
         hasChevron
         hasSeparator={hasScene}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={sheet.open}
       />
       {hasScene && (
         <SwitchRow
@@ -35,7 +36,7 @@ export function SoundSettingRows(): ReactElement {
           }
         />
       )}
-      <SceneSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <SceneSheet isOpen={sheet.isOpen} onClose={sheet.close} />
     </>
   );
 }

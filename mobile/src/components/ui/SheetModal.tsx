@@ -10,11 +10,11 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
-  useState,
 } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenCount } from '../../hooks/useOpenCount';
 import { motion, radii, sizes, spacing, useTheme } from '../../theme';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
@@ -35,13 +35,7 @@ export type SheetModalProps = SheetContentProps & {
  * reusing a modal that was dismissed twice, which never presents again.
  */
 export function SheetModal(props: SheetModalProps): ReactElement | null {
-  const [openCount, setOpenCount] = useState(0);
-  const [wasOpen, setWasOpen] = useState(false);
-  if (props.isOpen !== wasOpen) {
-    setWasOpen(props.isOpen);
-    if (props.isOpen) setOpenCount(openCount + 1);
-  }
-
+  const openCount = useOpenCount(props.isOpen);
   return openCount > 0 ? <PresentedModal key={openCount} {...props} /> : null;
 }
 

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RoomSheet } from '../../components/rooms/RoomSheet';
 import { RoomSuggestions } from '../../components/rooms/RoomSuggestions';
 import { Chip, ChipGroup, SectionHeader, Text, useAnnouncement } from '../../components/ui';
 import type { Room } from '../../db/rooms';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
 
@@ -16,11 +17,9 @@ type RoomPickerProps = {
 };
 
 export function RoomPicker({ rooms, roomId, error, onChange }: RoomPickerProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
   useAnnouncement(error);
-  const addChip = (
-    <Chip icon="add" label={translate('generation.addRoom')} onPress={() => setIsSheetOpen(true)} />
-  );
+  const addChip = <Chip icon="add" label={translate('generation.addRoom')} onPress={sheet.open} />;
 
   return (
     <View style={styles.picker}>
@@ -38,7 +37,7 @@ export function RoomPicker({ rooms, roomId, error, onChange }: RoomPickerProps):
         onChange={onChange}
         trailing={addChip}
       />
-      <RoomSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} onCreate={onChange} />
+      <RoomSheet isOpen={sheet.isOpen} onClose={sheet.close} onCreate={onChange} />
     </View>
   );
 }

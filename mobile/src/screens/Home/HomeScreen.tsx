@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SignInRequiredNotice } from '../../components/account/SignInRequiredNotice';
@@ -12,6 +12,7 @@ import { Button, Screen } from '../../components/ui';
 import { useRestoreState } from '../../hooks/backup';
 import { useRooms } from '../../hooks/rooms';
 import { useHouseState } from '../../hooks/useHouseState';
+import { useSheetState } from '../../hooks/useSheetState';
 import { useStreak } from '../../hooks/useStreak';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
@@ -25,7 +26,7 @@ export function HomeScreen(): ReactElement {
   const houseState = useHouseState();
   const streak = useStreak();
   const restore = useRestoreState();
-  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+  const roomSheet = useSheetState();
 
   if (!rooms.data || !houseState.data || !streak.data || !restore.data) {
     return (
@@ -74,12 +75,12 @@ export function HomeScreen(): ReactElement {
           <Button
             label={translate('rooms.add')}
             variant={isRestoring ? 'text' : 'primary'}
-            onPress={() => setIsRoomSheetOpen(true)}
+            onPress={roomSheet.open}
           />
         )}
         <HomeRows hasRooms={hasRooms} />
       </View>
-      <RoomSheet isOpen={isRoomSheetOpen} onClose={() => setIsRoomSheetOpen(false)} />
+      <RoomSheet isOpen={roomSheet.isOpen} onClose={roomSheet.close} />
       <PermissionOfferSheet isPending={isPermissionOfferPending} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Button, SegmentedControl, Sheet } from '../../components/ui';
 import { rankSuggestions, type RankingInput } from '../../domain/suggestion';
 import { AVAILABLE_MINUTES } from '../../domain/timeBudget';
+import { useOpenCount } from '../../hooks/useOpenCount';
 import { translate } from '../../locales';
 import { SuggestionPreview } from './SuggestionPreview';
 import { useStartSuggestion } from './useStartSuggestion';
@@ -20,11 +21,13 @@ export function SuggestionSheet({
 }: SuggestionSheetProps): ReactElement {
   const startSuggestion = useStartSuggestion();
   const [{ availableMinutes, index }, setSelection] = useState(INITIAL_SELECTION);
-  const [{ wasOpen, hasOpened }, setVisibility] = useState({ wasOpen: false, hasOpened: false });
+  const openCount = useOpenCount(isOpen);
+  const [previousOpenCount, setPreviousOpenCount] = useState(openCount);
+  const hasOpened = openCount > 0;
   // The selection resets on opening, because the content stays visible while the sheet closes.
-  if (isOpen !== wasOpen) {
-    setVisibility({ wasOpen: isOpen, hasOpened: true });
-    if (isOpen) setSelection(INITIAL_SELECTION);
+  if (openCount !== previousOpenCount) {
+    setPreviousOpenCount(openCount);
+    setSelection(INITIAL_SELECTION);
   }
   const suggestions = useMemo(
     () => (hasOpened ? rankSuggestions({ ...rankingInput, availableMinutes }) : []),

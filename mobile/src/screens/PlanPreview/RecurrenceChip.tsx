@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup, Sheet, Text } from '../../components/ui';
@@ -6,6 +6,7 @@ import { useErrorToast } from '../../components/useErrorToast';
 import type { Plan } from '../../db/plans';
 import { isRecurrenceDays, RECURRENCE_DAYS } from '../../domain/recurrence';
 import { useUpdatePlan } from '../../hooks/plans';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { spacing } from '../../theme';
 
@@ -14,7 +15,7 @@ type RecurrenceChipProps = { plan: Plan };
 export function RecurrenceChip({ plan }: RecurrenceChipProps): ReactElement {
   const updatePlan = useUpdatePlan();
   const runWithErrorToast = useErrorToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
   const labelKey = isRecurrenceDays(plan.recurrenceDays)
     ? (`recurrence.labels.${plan.recurrenceDays}` as const)
     : 'recurrence.add';
@@ -22,18 +23,14 @@ export function RecurrenceChip({ plan }: RecurrenceChipProps): ReactElement {
   function saveRecurrence(recurrenceDays: number | null): Promise<void> {
     // Drafts are never suggested, so setting an interval also saves the plan.
     const isDraft = plan.isDraft && recurrenceDays === null;
-    setIsSheetOpen(false);
+    sheet.close();
     return runWithErrorToast(() => updatePlan(plan.id, { recurrenceDays, isDraft }));
   }
 
   return (
     <View style={styles.row}>
-      <Chip icon="repeat" label={translate(labelKey)} onPress={() => setIsSheetOpen(true)} />
-      <Sheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={translate('recurrence.title')}
-      >
+      <Chip icon="repeat" label={translate(labelKey)} onPress={sheet.open} />
+      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={translate('recurrence.title')}>
         <Text tone="secondary">{translate('recurrence.message')}</Text>
         <ChipGroup<number | null>
           label={translate('recurrence.add')}

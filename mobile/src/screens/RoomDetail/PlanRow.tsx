@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { DeleteSheet } from '../../components/DeleteSheet';
 import { RowActions } from '../../components/RowActions';
@@ -8,6 +8,7 @@ import { ActionSheet, ListRow } from '../../components/ui';
 import type { PlanSummary } from '../../db/plans';
 import { isRecurrenceDays } from '../../domain/recurrence';
 import { useDeletePlan } from '../../hooks/plans';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { formatStepSummary, joinFacts } from '../../locales/format';
 
@@ -18,8 +19,8 @@ export function PlanRow({ plan }: PlanRowProps): ReactElement {
   const navigation = useNavigation();
   const { launchSession } = useSessionLauncher();
   const deletePlan = useDeletePlan();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  const menu = useSheetState();
+  const deleteSheet = useSheetState();
 
   function openPlan(): void {
     navigation.navigate('PlanPreview', { planId });
@@ -45,14 +46,14 @@ export function PlanRow({ plan }: PlanRowProps): ReactElement {
             secondaryAction={{
               icon: 'ellipsis-vertical',
               label: translate('roomDetail.planOptions', { title }),
-              onPress: () => setIsMenuOpen(true),
+              onPress: menu.open,
             }}
           />
         }
       />
       <ActionSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
+        isOpen={menu.isOpen}
+        onClose={menu.close}
         title={title}
         actions={[
           { icon: 'create-outline', label: translate('roomDetail.editPlan'), onPress: openPlan },
@@ -66,13 +67,13 @@ export function PlanRow({ plan }: PlanRowProps): ReactElement {
             icon: 'trash-outline',
             label: translate('roomDetail.deletePlan'),
             isDestructive: true,
-            onPress: () => setIsDeleteSheetOpen(true),
+            onPress: deleteSheet.open,
           },
         ]}
       />
       <DeleteSheet
-        isOpen={isDeleteSheetOpen}
-        onClose={() => setIsDeleteSheetOpen(false)}
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
         name={title}
         message={translate('roomDetail.deletePlanMessage')}
         onDelete={() => deletePlan(planId)}

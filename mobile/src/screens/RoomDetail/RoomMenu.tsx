@@ -1,51 +1,50 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { DeleteSheet } from '../../components/DeleteSheet';
 import { RoomSheet } from '../../components/rooms/RoomSheet';
 import { ActionSheet, IconButton } from '../../components/ui';
 import type { Room } from '../../db/rooms';
 import { useDeleteRoom } from '../../hooks/rooms';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 
 type RoomMenuProps = { room: Room };
 
 export function RoomMenu({ room }: RoomMenuProps): ReactElement {
   const deleteRoom = useDeleteRoom();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | 'delete' | null>(null);
-
-  function closeSheet(): void {
-    setOpenSheet(null);
-  }
+  const menu = useSheetState();
+  const editSheet = useSheetState();
+  const deleteSheet = useSheetState();
 
   return (
     <>
       <IconButton
         icon="ellipsis-horizontal"
         label={translate('roomDetail.roomOptions')}
-        onPress={() => setOpenSheet('menu')}
+        onPress={menu.open}
       />
       <ActionSheet
-        isOpen={openSheet === 'menu'}
-        onClose={closeSheet}
+        isOpen={menu.isOpen}
+        onClose={menu.close}
         title={room.name}
         actions={[
           {
             icon: 'create-outline',
             label: translate('roomDetail.editRoom'),
-            onPress: () => setOpenSheet('edit'),
+            onPress: editSheet.open,
           },
           {
             icon: 'trash-outline',
             label: translate('roomDetail.deleteRoom'),
             isDestructive: true,
-            onPress: () => setOpenSheet('delete'),
+            onPress: deleteSheet.open,
           },
         ]}
       />
-      <RoomSheet isOpen={openSheet === 'edit'} onClose={closeSheet} room={room} />
+      <RoomSheet isOpen={editSheet.isOpen} onClose={editSheet.close} room={room} />
       <DeleteSheet
-        isOpen={openSheet === 'delete'}
-        onClose={closeSheet}
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
         name={room.name}
         message={translate('roomDetail.deleteRoomMessage')}
         onDelete={() => deleteRoom(room.id)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { RestoreProgress } from '../../components/backup/RestoreProgress';
 import { Companion } from '../../components/companion';
@@ -9,6 +9,7 @@ import { RoomSheet } from '../../components/rooms/RoomSheet';
 import { EmptyState, Screen, ScreenHeader, useTabBarInset } from '../../components/ui';
 import { useRestoreState } from '../../hooks/backup';
 import { useRooms } from '../../hooks/rooms';
+import { useSheetState } from '../../hooks/useSheetState';
 import { useToday } from '../../hooks/useToday';
 import { translate } from '../../locales';
 import { RoomRow } from './RoomRow';
@@ -21,7 +22,7 @@ export function RoomsScreen(): ReactElement {
   const restore = useRestoreState();
   const today = useToday();
   const tabBarInset = useTabBarInset();
-  const [isRoomSheetOpen, setIsRoomSheetOpen] = useState(false);
+  const roomSheet = useSheetState();
   const roomCount = rooms.data?.length ?? 0;
   const restoreProgress = restore.data?.progress;
 
@@ -39,7 +40,7 @@ export function RoomsScreen(): ReactElement {
             illustration={<Companion pose="wave" size={COMPANION_SIZE} />}
             title={translate('rooms.emptyTitle')}
             message={translate('rooms.emptyMessage')}
-            action={{ label: translate('rooms.addFirst'), onPress: () => setIsRoomSheetOpen(true) }}
+            action={{ label: translate('rooms.addFirst'), onPress: roomSheet.open }}
           />
         )}
         {roomCount > 0 && restore.data && (
@@ -60,7 +61,7 @@ export function RoomsScreen(): ReactElement {
         )}
       </Screen>
       {/* Outside Screen, whose body remounts when the first room changes `isScrollable`. */}
-      <RoomSheet isOpen={isRoomSheetOpen} onClose={() => setIsRoomSheetOpen(false)} />
+      <RoomSheet isOpen={roomSheet.isOpen} onClose={roomSheet.close} />
     </>
   );
 }

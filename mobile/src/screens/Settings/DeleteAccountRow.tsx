@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import {
   Button,
@@ -11,13 +11,14 @@ import {
 } from '../../components/ui';
 import { getErrorMessage } from '../../errorMessage';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useSheetState } from '../../hooks/useSheetState';
 import { useSubmission } from '../../hooks/useSubmission';
 import { translate } from '../../locales';
 
 export function DeleteAccountRow(): ReactElement {
   const deleteAccount = useDeleteAccount();
   const showToast = useToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
   const { submit, isPending, errorMessage, setErrorMessage } = useSubmission((error) =>
     translate('settings.deleteFailed', { reason: getErrorMessage(error) }),
   );
@@ -26,7 +27,7 @@ export function DeleteAccountRow(): ReactElement {
 
   function openSheet(): void {
     setErrorMessage(null);
-    setIsSheetOpen(true);
+    sheet.open();
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -43,8 +44,8 @@ export function DeleteAccountRow(): ReactElement {
         onPress={openSheet}
       />
       <Sheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={translate('settings.deleteTitle')}
         footer={
           <>
@@ -63,7 +64,7 @@ export function DeleteAccountRow(): ReactElement {
               label={translate('settings.deleteCancel')}
               variant="secondary"
               isDisabled={isPending}
-              onPress={() => setIsSheetOpen(false)}
+              onPress={sheet.close}
             />
           </>
         }

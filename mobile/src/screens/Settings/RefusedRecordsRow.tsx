@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ConfirmSheet, ListRow } from '../../components/ui';
 import { useErrorToast } from '../../components/useErrorToast';
 import type { RefusedRecord } from '../../db/outbox';
 import { useRetryBackup } from '../../hooks/backup';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 import { formatDate, joinFacts } from '../../locales/format';
 
@@ -23,7 +24,7 @@ function describeRecord({ kind, recordId, label, reason }: RefusedRecord): strin
 export function RefusedRecordsRow({ records }: RefusedRecordsRowProps): ReactElement | null {
   const retryBackup = useRetryBackup();
   const runWithErrorToast = useErrorToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
   if (records.length === 0) return null;
 
   const lines = records.slice(0, MAX_LISTED_COUNT).map(describeRecord);
@@ -38,16 +39,16 @@ export function RefusedRecordsRow({ records }: RefusedRecordsRowProps): ReactEle
         icon="cloud-offline-outline"
         hasChevron
         hasSeparator
-        onPress={() => setIsSheetOpen(true)}
+        onPress={sheet.open}
       />
       <ConfirmSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={translate('backup.refusedTitle')}
         message={lines.join('\n\n')}
         confirmLabel={translate('backup.retry')}
         onConfirm={() => {
-          setIsSheetOpen(false);
+          sheet.close();
           return runWithErrorToast(retryBackup);
         }}
       />

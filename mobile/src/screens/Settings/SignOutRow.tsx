@@ -1,15 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ConfirmSheet, ListRow } from '../../components/ui';
 import { useErrorToast } from '../../components/useErrorToast';
 import { useAuthController } from '../../context/AuthProvider';
 import { useBackupStatus } from '../../hooks/backup';
+import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
 
 export function SignOutRow(): ReactElement {
   const { signOut } = useAuthController();
   const runWithErrorToast = useErrorToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetState();
   const { data: status } = useBackupStatus();
   const unsavedCount = status ? status.waitingCount + status.failureCount : 0;
 
@@ -19,11 +20,11 @@ export function SignOutRow(): ReactElement {
         title={translate('settings.signOut')}
         icon="log-out-outline"
         hasSeparator
-        onPress={() => setIsSheetOpen(true)}
+        onPress={sheet.open}
       />
       <ConfirmSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
         title={translate('settings.signOutTitle')}
         message={
           unsavedCount > 0
