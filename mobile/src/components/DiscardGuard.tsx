@@ -1,12 +1,11 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import { translate } from '../locales';
-import { ConfirmSheet } from './ui';
+import { DiscardSheet } from './ui';
 
 type DiscardGuardProps = { hasUnsavedChanges: boolean } & Partial<
   Pick<
-    ComponentProps<typeof ConfirmSheet>,
+    ComponentProps<typeof DiscardSheet>,
     'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'isDestructive'
   >
 >;
@@ -32,14 +31,10 @@ export function DiscardGuard({
   }
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       onConfirm={leaveScreen}
-      title={translate('common.discardTitle')}
-      confirmLabel={translate('common.discard')}
-      cancelLabel={translate('common.keepEditing')}
-      isDestructive
       {...sheetProps}
     />
   );

@@ -6,7 +6,7 @@ import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 import type { PressHandler } from './Touchable';
 
-type ConfirmSheetProps = {
+export type ConfirmSheetProps = {
   isOpen: boolean;
   onClose: () => void;
   title: string;
@@ -16,7 +16,6 @@ type ConfirmSheetProps = {
   onConfirm: PressHandler;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
 };
 
 export function ConfirmSheet({
@@ -25,7 +24,6 @@ export function ConfirmSheet({
   onConfirm,
   cancelLabel = translate('common.cancel'),
   isDestructive = false,
-  isLoading,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
@@ -36,7 +34,6 @@ export function ConfirmSheet({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            isLoading={isLoading}
             onPress={onConfirm}
           />
           <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />

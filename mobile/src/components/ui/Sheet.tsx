@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { translate } from '../../locales';
-import { ConfirmSheet } from './ConfirmSheet';
+import { useSheetState } from '../../hooks/useSheetState';
+import { DiscardSheet } from './DiscardSheet';
 import { SheetModal, type SheetModalProps } from './SheetModal';
 
 type SheetProps = Omit<SheetModalProps, 'canSwipeToClose'> & {
@@ -14,10 +14,10 @@ export function Sheet({
   onClose,
   ...modalProps
 }: SheetProps): ReactElement {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const discardSheet = useSheetState();
 
   function discardChanges(): void {
-    setIsConfirmingDiscard(false);
+    discardSheet.close();
     onClose();
   }
 
@@ -26,16 +26,12 @@ export function Sheet({
       <SheetModal
         {...modalProps}
         canSwipeToClose={!hasUnsavedChanges}
-        onClose={hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
+        onClose={hasUnsavedChanges ? discardSheet.open : onClose}
       />
-      <ConfirmSheet
-        isOpen={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        title={translate('common.discardTitle')}
-        confirmLabel={translate('common.discard')}
-        cancelLabel={translate('common.keepEditing')}
+      <DiscardSheet
+        isOpen={discardSheet.isOpen}
+        onClose={discardSheet.close}
         onConfirm={discardChanges}
-        isDestructive
       />
     </>
   );

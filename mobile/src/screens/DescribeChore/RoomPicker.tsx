@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RoomSheet } from '../../components/rooms/RoomSheet';
 import { RoomSuggestions } from '../../components/rooms/RoomSuggestions';
-import { Chip, ChipGroup, SectionHeader, Text, useAnnouncement } from '../../components/ui';
+import { Chip, ChipGroup, ErrorText, SectionHeader } from '../../components/ui';
 import type { Room } from '../../db/rooms';
 import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
@@ -18,17 +18,12 @@ type RoomPickerProps = {
 
 export function RoomPicker({ rooms, roomId, error, onChange }: RoomPickerProps): ReactElement {
   const sheet = useSheetState();
-  useAnnouncement(error);
   const addChip = <Chip icon="add" label={translate('generation.addRoom')} onPress={sheet.open} />;
 
   return (
     <View style={styles.picker}>
       <SectionHeader title={translate('generation.room')} />
-      {error !== null && (
-        <Text role="alert" variant="secondary" tone="error">
-          {error}
-        </Text>
-      )}
+      {error !== null && <ErrorText message={error} />}
       {rooms.length === 0 && <RoomSuggestions rooms={rooms} onCreate={onChange} />}
       <ChipGroup
         label={translate('generation.room')}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { PlanReport } from '../../actions/reportPlan';
-import { ChipGroup, Text, TextField, useToast } from '../../components/ui';
+import { ChipGroup, ErrorText, Text, TextField, useToast } from '../../components/ui';
 import type { Plan } from '../../db/plans';
 import { LIMITS } from '../../domain/limits';
 import { useReportPlan } from '../../hooks/plans';
@@ -46,9 +46,7 @@ export function ReportSheet({ plan, ...sheetProps }: ReportSheetProps): ReactEle
             onChange={setReason}
           />
           {shouldShowErrors && reason === null && (
-            <Text role="alert" variant="secondary" tone="error">
-              {translate('planPreview.report.reasonRequired')}
-            </Text>
+            <ErrorText message={translate('planPreview.report.reasonRequired')} />
           )}
           <TextField
             label={translate('planPreview.report.commentLabel')}

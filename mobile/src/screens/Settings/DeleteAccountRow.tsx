@@ -1,14 +1,6 @@
 import type { ReactElement } from 'react';
 
-import {
-  Button,
-  ListRow,
-  Notice,
-  Sheet,
-  Text,
-  useAnnouncement,
-  useToast,
-} from '../../components/ui';
+import { Button, ErrorText, ListRow, Notice, Sheet, Text, useToast } from '../../components/ui';
 import { getErrorMessage } from '../../errorMessage';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 import { useSheetState } from '../../hooks/useSheetState';
@@ -22,8 +14,6 @@ export function DeleteAccountRow(): ReactElement {
   const { submit, isPending, errorMessage, setErrorMessage } = useSubmission((error) =>
     translate('settings.deleteFailed', { reason: getErrorMessage(error) }),
   );
-
-  useAnnouncement(errorMessage);
 
   function openSheet(): void {
     setErrorMessage(null);
@@ -49,11 +39,7 @@ export function DeleteAccountRow(): ReactElement {
         title={translate('settings.deleteTitle')}
         footer={
           <>
-            {errorMessage !== null && (
-              <Text role="alert" variant="secondary" tone="error">
-                {errorMessage}
-              </Text>
-            )}
+            {errorMessage !== null && <ErrorText message={errorMessage} />}
             <Button
               label={translate('settings.deleteConfirm')}
               variant="destructive"
