@@ -3,7 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { translate } from '../../locales';
-import { EmptyState, ErrorState, LoadingState, Screen, ScreenHeader } from '../ui';
+import { QueryFallback } from '../QueryFallback';
+import { EmptyState, Screen, ScreenHeader } from '../ui';
 
 type PlanFallbackScreenProps = { queries: UseQueryResult[] };
 
@@ -12,9 +13,9 @@ export function PlanFallbackScreen({ queries }: PlanFallbackScreenProps): ReactE
   const navigation = useNavigation();
 
   function renderBody(): ReactElement {
-    const failedQuery = queries.find((query) => query.isError);
-    if (failedQuery) return <ErrorState onRetry={failedQuery.refetch} />;
-    if (queries.some((query) => query.isPending || query.isFetching)) return <LoadingState />;
+    if (queries.some((query) => !query.isSuccess || query.isFetching)) {
+      return <QueryFallback queries={queries} />;
+    }
     return (
       <EmptyState
         title={translate('planPreview.missingTitle')}

@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { PhotoTarget } from '../../domain/photo';
 import { usePickPhoto } from '../../hooks/photos';
-import { translate } from '../../locales';
 import type { PhotoSource } from '../../services/photoPicker';
-import { useToast } from '../ui';
 import { useErrorToast } from '../useErrorToast';
 
 interface PhotoCapture {
@@ -20,7 +18,7 @@ interface PhotoCapture {
 export function usePhotoCapture(target: PhotoTarget, onSaved?: () => void): PhotoCapture {
   const { systemSettings } = useServices();
   const pickPhoto = usePickPhoto();
-  const showToast = useToast();
+  const runWithPickErrorToast = useErrorToast('photos.pickFailed');
   const runWithErrorToast = useErrorToast();
   const [pendingSource, setPendingSource] = useState<PhotoSource | null>(null);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
@@ -29,15 +27,12 @@ export function usePhotoCapture(target: PhotoTarget, onSaved?: () => void): Phot
   async function capturePhoto(source: PhotoSource): Promise<void> {
     dismissDenial();
     setPendingSource(source);
-    try {
+    await runWithPickErrorToast(async () => {
       const status = await pickPhoto(target, source);
       if (status === 'denied') setDeniedSource(source);
       if (status === 'picked') onSaved?.();
-    } catch {
-      showToast(translate('photos.pickFailed'));
-    } finally {
-      setPendingSource(null);
-    }
+    });
+    setPendingSource(null);
   }
 
   function openSystemSettings(): Promise<void> {

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import type { Session } from '../../db/sessions';
-import { getErrorMessage } from '../../errorMessage';
 import { useLoadShareContent } from '../../hooks/sharing';
 import { translate } from '../../locales';
 import type { CapturableView } from '../../services/sharing';
 import { ThemeProvider } from '../../theme';
-import { Button, useToast } from '../ui';
+import { Button } from '../ui';
+import { useErrorToast } from '../useErrorToast';
 import { ShareCard, type ShareCardProps } from './ShareCard';
 
 type ShareButtonProps = { session: Session; size?: 'small' | 'regular' };
@@ -16,24 +16,21 @@ type ShareButtonProps = { session: Session; size?: 'small' | 'regular' };
 export function ShareButton({ session, size }: ShareButtonProps): ReactElement {
   const { sharing } = useServices();
   const loadShareContent = useLoadShareContent();
-  const showToast = useToast();
+  const runWithErrorToast = useErrorToast('sharing.failed');
   const [isSharing, setIsSharing] = useState(false);
   const [cardProps, setCardProps] = useState<ShareCardProps | null>(null);
 
   async function shareSession(): Promise<void> {
     setIsSharing(true);
-    try {
+    await runWithErrorToast(async () => {
       const content = await loadShareContent(session);
       const view = await new Promise<CapturableView>((resolve, reject) =>
         setCardProps({ content, onReady: resolve, onError: reject }),
       );
       await sharing.shareView(view);
-    } catch (error) {
-      showToast(getErrorMessage(error, 'sharing.failed'));
-    } finally {
-      setCardProps(null);
-      setIsSharing(false);
-    }
+    });
+    setCardProps(null);
+    setIsSharing(false);
   }
 
   return (

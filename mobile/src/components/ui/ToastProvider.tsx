@@ -1,8 +1,9 @@
 import { createToastHook } from '@gluestack-ui/toast';
-import { createContext, type PropsWithChildren, type ReactElement, use, useCallback } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, useCallback } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRequiredContext } from '../../context/useRequiredContext';
 import { sizes, spacing } from '../../theme';
 import type { Action } from './action';
 import { Toast } from './Toast';
@@ -51,9 +52,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 export function useToast(): ShowToast {
-  const showToast = use(ShowToastContext);
-  if (!showToast) throw new Error('useToast requires a UiProvider ancestor');
-  return showToast;
+  return useRequiredContext(ShowToastContext, 'UiProvider');
 }
 
 const styles = StyleSheet.create({

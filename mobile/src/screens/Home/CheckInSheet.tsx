@@ -47,7 +47,7 @@ export function CheckInSheet({
       hasUnsavedChanges={form.hasUnsavedNote}
       footer={<Button label={translate('common.save')} onPress={() => form.submit(onClose)} />}
     >
-      {form.failureMessage !== null && <Notice message={form.failureMessage} />}
+      {form.errorMessage !== null && <Notice message={form.errorMessage} />}
       <MoodPicker value={mood} onChange={form.setMood} />
       <TextField
         label={translate('checkIn.noteLabel')}

@@ -18,7 +18,7 @@ interface CheckInForm {
   noteCounter: string | undefined;
   hasUnsavedNote: boolean;
   isSubmitted: boolean;
-  failureMessage: string | null;
+  errorMessage: string | null;
   /** Calls `onSaved` only after a valid check-in is stored. */
   submit: (onSaved: () => unknown) => Promise<void>;
 }
@@ -54,7 +54,7 @@ export function useCheckInForm(checkIn: CheckIn | null): CheckInForm {
     noteCounter: hasCounter ? translate('checkIn.noteCounter', counts) : undefined,
     hasUnsavedNote: normalizeNote(note) !== (checkIn?.note ?? ''),
     isSubmitted,
-    failureMessage: submission.errorMessage,
+    errorMessage: submission.errorMessage,
     submit,
   };
 }

@@ -4,14 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Companion } from '../../components/companion';
-import {
-  EmptyState,
-  ErrorState,
-  LoadingState,
-  Screen,
-  ScreenHeader,
-  useTabBarInset,
-} from '../../components/ui';
+import { QueryFallback } from '../../components/QueryFallback';
+import { EmptyState, Screen, ScreenHeader, useTabBarInset } from '../../components/ui';
 import { useLetters } from '../../hooks/letters';
 import { useToday } from '../../hooks/useToday';
 import { translate } from '../../locales';
@@ -26,12 +20,13 @@ function Separator(): ReactElement {
 
 export function LettersScreen(): ReactElement {
   const navigation = useNavigation();
-  const { data: letters, isError, refetch } = useLetters();
+  const query = useLetters();
+  const letters = query.data;
   const today = useToday();
   const tabBarInset = useTabBarInset();
 
   function renderBody(): ReactElement {
-    if (letters === undefined) return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
+    if (letters === undefined) return <QueryFallback queries={[query]} />;
     if (letters.length === 0) {
       return (
         <EmptyState

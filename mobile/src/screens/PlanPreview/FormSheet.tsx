@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button, Notice, Sheet } from '../../components/ui';
 import { getErrorMessage } from '../../errorMessage';
+import { useSubmission } from '../../hooks/useSubmission';
 
 type FormSheetProps = {
   isOpen: boolean;
@@ -23,31 +24,26 @@ export function FormSheet({
   ...sheetProps
 }: FormSheetProps): ReactElement {
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const { submit, isPending, errorMessage } = useSubmission(getErrorMessage);
   // The button still takes presses during the closing animation.
   const hasSucceededRef = useRef(false);
 
   async function submitForm(): Promise<void> {
     setShouldShowErrors(true);
     if (onSubmit === null || hasSucceededRef.current) return;
-    setIsSubmitting(true);
-    try {
+    await submit(async () => {
       await onSubmit();
       hasSucceededRef.current = true;
       sheetProps.onClose();
-    } catch (error) {
-      setFailureMessage(getErrorMessage(error));
-      setIsSubmitting(false);
-    }
+    });
   }
 
   return (
     <Sheet
       {...sheetProps}
-      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />}
+      footer={<Button label={submitLabel} isLoading={isPending} onPress={submitForm} />}
     >
-      {failureMessage !== null && <Notice message={failureMessage} />}
+      {errorMessage !== null && <Notice message={errorMessage} />}
       {children(shouldShowErrors)}
     </Sheet>
   );
