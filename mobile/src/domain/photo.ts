@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 export const PHOTO_SLOTS = ['before', 'after'] as const;
-export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
+const PHOTO_SIZES = ['full', 'thumbnail'] as const;
 
 export type PhotoSlot = (typeof PHOTO_SLOTS)[number];
 export type PhotoSize = (typeof PHOTO_SIZES)[number];

@@ -5,7 +5,7 @@ export interface SocketListener {
   onClose: (code: number) => void;
 }
 
-export interface Socket {
+interface Socket {
   send: (text: string) => void;
   close: () => void;
 }

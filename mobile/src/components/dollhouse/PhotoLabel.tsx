@@ -8,9 +8,9 @@ import { Text } from '../ui/Text';
 
 type PhotoLabelProps = { slot: PhotoSlot };
 
-/** "Before" or "After", in a bottom corner of its parent. */
 const MAX_FONT_SCALE = 1.3;
 
+/** "Before" or "After", in a bottom corner of its parent. */
 export function PhotoLabel({ slot }: PhotoLabelProps): ReactElement {
   const { colors } = useTheme();
   const labelColors = { backgroundColor: colors.photoLabel, color: colors.onPhotoLabel };

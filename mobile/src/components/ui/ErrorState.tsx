@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { translate } from '../../locales';
 import { EmptyState } from './EmptyState';
@@ -6,26 +6,17 @@ import { RowIcon } from './RowIcon';
 import type { PressHandler } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
-type ErrorStateProps = {
-  onRetry: PressHandler;
-  illustration?: ReactNode;
-  title?: string;
-  message?: string;
-};
+type ErrorStateProps = { onRetry: PressHandler };
 
-export function ErrorState({
-  onRetry,
-  illustration = <RowIcon name="refresh-outline" />,
-  title = translate('common.loadFailedTitle'),
-  message = translate('common.loadFailedMessage'),
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ onRetry }: ErrorStateProps): ReactElement {
+  const title = translate('common.loadFailedTitle');
   useAnnouncement(title);
 
   return (
     <EmptyState
-      illustration={illustration}
+      illustration={<RowIcon name="refresh-outline" />}
       title={title}
-      message={message}
+      message={translate('common.loadFailedMessage')}
       action={{ label: translate('common.tryAgain'), onPress: onRetry }}
     />
   );

@@ -11,16 +11,10 @@ type SwitchRowProps = {
   icon?: IconName;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
   hasSeparator?: boolean;
 };
 
-export function SwitchRow({
-  value,
-  onValueChange,
-  isDisabled,
-  ...rowProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
 
   return (
@@ -31,7 +25,6 @@ export function SwitchRow({
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
-          disabled={isDisabled}
           trackColor={{ false: colors.outline, true: colors.accent }}
           thumbColor={colors.switchThumb}
           style={styles.switch}

@@ -23,7 +23,6 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export type { SheetTextInputComponent } from './sheetContext';
 export { SheetProvider } from './SheetProvider';
-export { SpeechBubble } from './SpeechBubble';
 export { Spinner } from './Spinner';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';

@@ -8,7 +8,6 @@ const TONE_COLORS = {
   error: 'error',
   onError: 'onError',
   inverse: 'background',
-  onPhotoLabel: 'onPhotoLabel',
   highlight: 'highlight',
 } as const satisfies Record<string, keyof Colors>;
 
