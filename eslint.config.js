@@ -109,6 +109,11 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
+      '@typescript-eslint/consistent-type-imports': [
+        'error',
+        { fixStyle: 'inline-type-imports', disallowTypeAnnotations: false },
+      ],
+      '@typescript-eslint/no-import-type-side-effects': 'error',
       // Metro resolves bundled assets through require().
       '@typescript-eslint/no-require-imports': [
         'error',

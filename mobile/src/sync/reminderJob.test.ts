@@ -5,7 +5,7 @@ import {
   createPlanFixture,
   createStepFixtures,
 } from '../../test/factories';
-import { createSignedInDevice, TestDevice } from '../../test/TestDevice';
+import { createSignedInDevice, type TestDevice } from '../../test/TestDevice';
 import { setTimeZone } from '../../test/timeZone';
 import { updateAccountSettings } from '../actions/settings';
 import { createAuthController } from '../context/authController';
