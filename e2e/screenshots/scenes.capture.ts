@@ -40,6 +40,7 @@ for (const [tourName, tour] of Object.entries(TOURS)) {
 
   test(tourName, async ({ page, email, api }) => {
     const session = await page.context().newCDPSession(page);
+    await applyVariant(page, session, VARIANTS[0]);
     for (const [sceneName, openScene] of scenes.slice(0, lastIndex + 1)) {
       await test.step(sceneName, async () => {
         await openScene({ page, email, api });

@@ -11,11 +11,14 @@ async function relaunchToHome(page: Page): Promise<void> {
   await waitForText(page, 'Start');
 }
 
-/** In the browser, every SQLite call is a message to a worker. */
+/** In the browser, every SQLite call is a message to a worker, with an `id`. */
 function failDatabaseCalls(): void {
-  Worker.prototype.postMessage = () => {
-    throw new Error('Injected database failure');
-  };
+  Worker.prototype.postMessage = new Proxy(Worker.prototype.postMessage, {
+    apply(postMessage, worker, [message]: [object]) {
+      if ('id' in message) throw new Error('Injected database failure');
+      postMessage.call(worker, message);
+    },
+  });
 }
 
 export const faultTour: Tour = {

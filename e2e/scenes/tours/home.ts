@@ -1,4 +1,5 @@
-import { openTab, signIn } from '../../support/flows.ts';
+import { expect } from '@playwright/test';
+import { getButton, openTab, signIn } from '../../support/flows.ts';
 import { HISTORY_EMAIL, pushRooms } from '../data.ts';
 import {
   dismissSheet,
@@ -62,9 +63,18 @@ export const historyTour: Tour = {
   progress: async ({ page }) => {
     await dismissSheet(page);
     await pressButton(page, /^Weekly streak/, 'Best streak');
+    await expect(
+      getButton(page, /^Photos of /)
+        .nth(7)
+        .locator('img')
+        .first(),
+    ).toBeVisible();
   },
   'progress-gallery': ({ page }) => scrollToText(page, 'Before and after'),
-  'session-detail': ({ page }) => pressButton(page, /^Photos of /, 'Steps'),
+  'session-detail': async ({ page }) => {
+    await pressButton(page, /^Photos of /, 'Steps');
+    await expect(page.getByRole('slider')).toBeVisible();
+  },
   'photo-menu': ({ page }) => pressButton(page, 'Before photo', 'Remove photo'),
   letters: async ({ page }) => {
     await relaunchApp(page);

@@ -88,6 +88,7 @@ export const longTextTour: Tour = {
     await pressButton(page, /^How are you today/);
     await page.getByRole('radio', { name: 'Great' }).click();
     await fillField(page, 'Note', LONGEST_TEXTS.checkInNote);
+    await waitForText(page, '280 of 280');
   },
   'long-chore': async ({ page }) => {
     await relaunchApp(page);

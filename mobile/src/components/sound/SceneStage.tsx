@@ -61,8 +61,8 @@ const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xxs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   corner: { position: 'absolute', top: spacing.xs },
   start: { start: spacing.xs },

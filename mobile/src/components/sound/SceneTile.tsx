@@ -33,7 +33,10 @@ export function SceneTile({ scene, isSelected, onPress }: SceneTileProps): React
         <View
           style={[
             styles.badge,
-            { backgroundColor: isSelected ? colors.accent : colors.background },
+            {
+              backgroundColor: isSelected ? colors.accent : colors.background,
+              borderColor: colors.background,
+            },
           ]}
         >
           <Icon
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 2,
     borderRadius: radii.full,
   },
 });

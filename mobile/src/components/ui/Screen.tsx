@@ -17,9 +17,10 @@ import { useBottomInset, useTabBarInset } from './insets';
 type ScreenProps = {
   children: ReactNode;
   header?: ReactNode;
-  /** Pinned below the body and above the keyboard. With large text it scrolls with the body. */
+  /** Pinned below the body and above the keyboard. */
   footer?: ReactNode;
-  isFooterAlwaysPinned?: boolean;
+  /** For a footer with running text, which scrolls with the body when text is large. */
+  hasFooterText?: boolean;
   /** Pass false when the body is a list or sizes itself to the available height. */
   isScrollable?: boolean;
   /** A fixed body extends under the tab bar, and pads itself with `useTabBarInset`. */
@@ -32,7 +33,7 @@ export function Screen({
   children,
   header,
   footer,
-  isFooterAlwaysPinned = false,
+  hasFooterText = false,
   isScrollable = true,
   hasTabBar = false,
   hasGradient = false,
@@ -53,7 +54,7 @@ export function Screen({
   };
   // With large text, pinned parts would leave the body only a few lines.
   const isHeaderInline = isLargeText && isScrollable && hasTabBar;
-  const isFooterInline = isLargeText && isScrollable && !isFooterAlwaysPinned;
+  const isFooterInline = isLargeText && isScrollable && hasFooterText;
   const headerView = header && <View style={styles.column}>{header}</View>;
   const footerView = footer && (
     <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>

@@ -2,21 +2,22 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { preventOrphan } from '../../locales/format';
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useIsLargeText, useTheme } from '../../theme';
 import { Text } from './Text';
 
 type SpeechBubbleProps = {
   text: string;
-  /** The speaker's illustration, on the side of the bubble's square corner. */
+  /** The speaker's illustration, on the side of the bubble's square corner. Omitted with large text. */
   leading?: ReactNode;
 };
 
 export function SpeechBubble({ text, leading }: SpeechBubbleProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.row}>
-      {leading}
+      {!isLargeText && leading}
       <View style={[styles.bubble, { backgroundColor: colors.surface }]}>
         <Text>{preventOrphan(text)}</Text>
       </View>

@@ -7,6 +7,9 @@ import { SheetInput } from './SheetInput';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
+/** Both sizes stop growing at 34 points. */
+const MAX_FONT_SCALES = { regular: 2, large: 1.7 };
+
 export type TextFieldRef = ComponentRef<typeof TextInput>;
 
 type TextFieldProps = TextInputProps & {
@@ -48,7 +51,7 @@ export function TextField({
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[isLarge ? 'large' : 'regular']}
         style={[
           styles.input,
           isLarge && styles.large,

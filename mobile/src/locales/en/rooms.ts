@@ -3,7 +3,7 @@ export const rooms = {
   add: 'Add a room',
   addFirst: 'Add your first room',
   emptyTitle: 'No rooms yet',
-  emptyMessage: 'Each room you add moves into your dollhouse.',
+  emptyMessage: 'Each room you add moves into your\u00a0dollhouse.',
   planCount: { one: '1\u00a0plan', other: '%{count}\u00a0plans' },
   typeNames: {
     kitchen: 'Kitchen',

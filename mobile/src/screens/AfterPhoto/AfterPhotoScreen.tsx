@@ -31,6 +31,7 @@ export function AfterPhotoScreen({
     <Screen
       hasGradient
       contentStyle={styles.content}
+      hasFooterText
       footer={
         <>
           {deniedSource !== null && (

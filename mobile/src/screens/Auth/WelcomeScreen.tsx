@@ -8,10 +8,10 @@ import { Button, Screen, Text } from '../../components/ui';
 import type { DollhouseRoom } from '../../domain/dollhouseLayout';
 import { translate } from '../../locales';
 import type { StackScreenProps } from '../../navigation/routes';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsLargeText } from '../../theme';
 import { AppleSignInButton } from './AppleSignInButton';
 
-const MAX_HOUSE_HEIGHT_RATIO = 0.38;
+const MAX_HOUSE_HEIGHT_RATIOS = { regular: 0.38, largeText: 0.2 };
 
 const ILLUSTRATION_ROOMS: DollhouseRoom[] = [
   { id: 'kitchen', name: '', icon: 'kitchen' },
@@ -20,9 +20,10 @@ const ILLUSTRATION_ROOMS: DollhouseRoom[] = [
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
   const { width, height } = useWindowDimensions();
+  const heightRatio = MAX_HOUSE_HEIGHT_RATIOS[useIsLargeText() ? 'largeText' : 'regular'];
   const houseWidth = Math.min(
     Math.min(width, sizes.maxContentWidth) - 2 * spacing.screenInset,
-    height * MAX_HOUSE_HEIGHT_RATIO * getDollhouseAspectRatio(ILLUSTRATION_ROOMS.length),
+    height * heightRatio * getDollhouseAspectRatio(ILLUSTRATION_ROOMS.length),
   );
 
   return (

@@ -27,7 +27,6 @@ export function CelebrationScreen({
         <View style={styles.container}>
           <Screen
             hasGradient
-            isFooterAlwaysPinned
             footer={
               <>
                 <CelebrationActions session={session} onShowHome={showHome} />

@@ -80,6 +80,7 @@ export function DescribeChoreScreen({
       ) : (
         <Screen
           header={<ChoreHeader onClose={navigation.goBack} />}
+          hasFooterText
           footer={
             <GenerationFooter
               label={translate('generation.submit')}

@@ -61,6 +61,7 @@ export function RegeneratePlanScreen({
     <Screen
       hasGradient
       header={<ScreenHeader onClose={navigation.goBack} />}
+      hasFooterText
       footer={
         <GenerationFooter
           label={translate('generation.regenerate.submit')}

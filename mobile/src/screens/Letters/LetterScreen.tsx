@@ -7,7 +7,7 @@ import { useErrorToast } from '../../components/useErrorToast';
 import type { DeliveredLetter } from '../../db/letters';
 import { useLetters, useMarkLetterRead } from '../../hooks/letters';
 import { translate } from '../../locales';
-import { formatLongDate } from '../../locales/format';
+import { formatLongDate, preventOrphan } from '../../locales/format';
 import type { StackScreenProps } from '../../navigation/routes';
 import { radii, spacing, useTheme } from '../../theme';
 
@@ -31,7 +31,7 @@ function LetterContent({ letter }: { letter: DeliveredLetter }): ReactElement {
         <View style={styles.heading}>
           <Text variant="secondary">{formatLongDate(letter.deliveredOn)}</Text>
           <Text variant="letterTitle" role="heading">
-            {letter.title}
+            {preventOrphan(letter.title)}
           </Text>
         </View>
         {letter.body.split('\n').map((paragraph) => (

@@ -30,7 +30,8 @@ export function PlanHeading({ editor, roomName }: PlanHeadingProps): ReactElemen
             style={styles.titleButton}
           >
             <Text variant={getTitleVariant(title)}>
-              {title} <Icon name="create-outline" size={sizes.iconSmall} tone="secondary" />
+              {title}&nbsp;
+              <Icon name="create-outline" size={sizes.iconSmall} tone="secondary" />
             </Text>
           </Touchable>
           <Text tone="secondary">

@@ -54,7 +54,6 @@ export function GuidedSession({ session, onLeave }: GuidedSessionProps): ReactEl
   return (
     <Screen
       hasGradient
-      isFooterAlwaysPinned
       header={
         <>
           <ScreenHeader
