@@ -21,6 +21,8 @@ APPLE_ISSUER = "https://appleid.apple.com"
 REQUEST_TIMEOUT_SECONDS = 8
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 CLOCK_SKEW_LEEWAY = timedelta(seconds=30)
+# ValueError is a response that is not JSON.
+REQUEST_ERRORS = (httpx2.HTTPError, TimeoutError, ValueError)
 
 
 @dataclass(frozen=True)
@@ -73,9 +75,16 @@ class HttpAppleSignInClient:
         _post_form("revoke", token=refresh_token, token_type_hint="refresh_token")
 
 
+class DeadlineJwksClient(jwt.PyJWKClient):
+    """The timeout of PyJWKClient applies to each read, so it does not bound a slow response."""
+
+    def fetch_data(self) -> Any:
+        return _send_request("GET", self.uri).raise_for_status().json()
+
+
 @cache
-def _get_jwks_client(base_url: str) -> jwt.PyJWKClient:
-    return jwt.PyJWKClient(f"{base_url}/auth/keys", timeout=REQUEST_TIMEOUT_SECONDS)
+def _get_jwks_client(base_url: str) -> DeadlineJwksClient:
+    return DeadlineJwksClient(f"{base_url}/auth/keys")
 
 
 def _verify_token(token: str) -> dict[str, Any]:
@@ -89,8 +98,7 @@ def _verify_token(token: str) -> dict[str, Any]:
             leeway=CLOCK_SKEW_LEEWAY,
             options={"require": ["exp", "sub"]},
         )
-    # PyJWKClient lets the ValueError of a response that is not JSON escape.
-    except (jwt.PyJWKClientConnectionError, jwt.PyJWKSetError, ValueError) as error:
+    except (*REQUEST_ERRORS, jwt.PyJWKClientConnectionError, jwt.PyJWKSetError) as error:
         raise _create_unavailable_error(f"fetching the JWKS raised {error!r}") from error
     except jwt.PyJWTError as error:
         message = f"identityToken failed verification: {type(error).__name__}."
@@ -108,14 +116,10 @@ def _post_form(endpoint: str, **fields: str) -> dict[str, Any] | None:
     """Return the JSON response, or None if Apple refuses the code or token as `invalid_grant`."""
     form = {"client_id": settings.APPLE_CLIENT_ID, "client_secret": _sign_client_secret(), **fields}
 
-    async def send_request() -> httpx2.Response:
-        async with httpx2.AsyncClient(timeout=None) as client:
-            return await client.post(f"{settings.APPLE_BASE_URL}/auth/{endpoint}", data=form)
-
     try:
-        response = run_with_timeout(send_request(), timeout_seconds=REQUEST_TIMEOUT_SECONDS)
+        response = _send_request("POST", f"{settings.APPLE_BASE_URL}/auth/{endpoint}", form)
         body: dict[str, Any] = response.json() if response.content else {}
-    except (httpx2.HTTPError, TimeoutError, ValueError) as error:
+    except REQUEST_ERRORS as error:
         raise _create_unavailable_error(f"/auth/{endpoint} raised {error!r}") from error
     if body.get("error") == "invalid_grant":
         return None
@@ -123,6 +127,14 @@ def _post_form(endpoint: str, **fields: str) -> dict[str, Any] | None:
         detail = f"/auth/{endpoint} returned {response.status_code} {body.get('error')}"
         raise _create_unavailable_error(detail)
     return body
+
+
+def _send_request(method: str, url: str, form: dict[str, str] | None = None) -> httpx2.Response:
+    async def fetch_response() -> httpx2.Response:
+        async with httpx2.AsyncClient(timeout=None) as client:
+            return await client.request(method, url, data=form)
+
+    return run_with_timeout(fetch_response(), timeout_seconds=REQUEST_TIMEOUT_SECONDS)
 
 
 def _sign_client_secret() -> str:

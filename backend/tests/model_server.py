@@ -1,10 +1,10 @@
-"""A loopback stand-in for an OpenAI-compatible chat completions or speech endpoint."""
+"""A loopback mock of an OpenAI-compatible chat completions or speech endpoint."""
 
 import json
 import threading
-from contextlib import contextmanager, suppress
 from dataclasses import dataclass
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+
+from tests.http_server import LoopbackRequestHandler, LoopbackServer, run_server
 
 
 @dataclass
@@ -29,37 +29,29 @@ def build_completion(content, **options):
     return Reply(json.dumps({"object": "chat.completion", "choices": [choice]}).encode(), **options)
 
 
-class ModelRequestHandler(BaseHTTPRequestHandler):
+class ModelRequestHandler(LoopbackRequestHandler):
     def do_POST(self):
-        body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
+        body = json.loads(self.read_body())
         reply = self.server.record_request({"path": self.path, "headers": self.headers, **body})
         if reply.release:
             reply.release.wait(timeout=30)
-        with suppress(ConnectionError):
-            self.send_response(reply.status)
-            self.send_header("Content-Type", reply.content_type)
-            self.send_header("Content-Length", str(len(reply.body)))
-            self.end_headers()
-            for index in range(len(reply.body)):
-                self.wfile.write(reply.body[index : index + 1])
-                self.server.stopped.wait(reply.byte_interval_seconds)
-
-    def log_message(self, format, *args):
-        pass
+        self.send_body(
+            reply.status,
+            reply.body,
+            content_type=reply.content_type,
+            byte_interval_seconds=reply.byte_interval_seconds,
+        )
 
 
-class ModelServer(ThreadingHTTPServer):
+class ModelServer(LoopbackServer):
     """Sends `replies` in order, and repeats the last one."""
 
-    request_queue_size = 64
-
     def __init__(self):
-        super().__init__(("127.0.0.1", 0), ModelRequestHandler)
-        self.base_url = f"http://127.0.0.1:{self.server_port}/v1"
+        super().__init__(ModelRequestHandler)
+        self.base_url = f"{self.origin}/v1"
         self.replies = []
         self.requests = []
         self.request_received = threading.Event()
-        self.stopped = threading.Event()
 
     def record_request(self, request):
         self.requests.append(request)
@@ -67,12 +59,5 @@ class ModelServer(ThreadingHTTPServer):
         return self.replies[min(len(self.requests), len(self.replies)) - 1]
 
 
-@contextmanager
 def run_model_server():
-    with ModelServer() as server:
-        threading.Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
-        try:
-            yield server
-        finally:
-            server.stopped.set()
-            server.shutdown()
+    return run_server(ModelServer())

@@ -2,12 +2,13 @@
 
 import json
 import time
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qsl
 from uuid import uuid4
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
+
+from tests.http_server import LoopbackRequestHandler, LoopbackServer
 
 ISSUER = "https://appleid.apple.com"
 CLIENT_ID = "test.tidytuft.app"
@@ -35,12 +36,13 @@ def sign_identity_token(key=SIGNING_KEY, algorithm="RS256", key_id="signing-key"
     return jwt.encode(claims, key and jwt.Key.load(key, algorithm), algorithm, {"kid": key_id})
 
 
-class AppleServer(ThreadingHTTPServer):
+class AppleServer(LoopbackServer):
     def __init__(self):
-        super().__init__(("127.0.0.1", 0), AppleRequestHandler)
+        super().__init__(AppleRequestHandler)
         self.subject_by_code = {}
         self.active_refresh_tokens = set()
         self.failure_counts_by_path = {}
+        self.byte_intervals_by_path = {}
 
     def issue_code(self, subject="apple-subject"):
         code = uuid4().hex
@@ -83,13 +85,15 @@ def is_client_valid(form):
     return (claims["sub"], form["client_id"], key_id) == (CLIENT_ID, CLIENT_ID, CLIENT_KEY_ID)
 
 
-class AppleRequestHandler(BaseHTTPRequestHandler):
+class AppleRequestHandler(LoopbackRequestHandler):
     def do_POST(self):
-        form = dict(parse_qsl(self.rfile.read(int(self.headers.get("Content-Length", 0))).decode()))
+        form = dict(parse_qsl(self.read_body()))
         status, body = self.server.handle_form(self.path, form)
-        self.send_response(status)
-        self.end_headers()
-        self.wfile.write(json.dumps(body).encode() if body else b"")
+        self.send_body(
+            status,
+            json.dumps(body).encode() if body else b"",
+            byte_interval_seconds=self.server.byte_intervals_by_path.get(self.path, 0),
+        )
 
     def do_GET(self):
         self.do_POST()

@@ -1,4 +1,3 @@
-import threading
 from datetime import timedelta
 
 import pytest
@@ -15,6 +14,7 @@ from tests.accounts import apple_server
 from tests.accounts.apple_server import NONCE, sign_identity_token
 from tests.factories import UserFactory
 from tests.helpers import create_token_client, get_error, run_concurrently
+from tests.http_server import run_server
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -23,10 +23,9 @@ INVALID_CREDENTIAL = (400, "invalid_apple_credential")
 
 @pytest.fixture
 def apple(settings):
-    with apple_server.AppleServer() as server:
-        threading.Thread(target=server.serve_forever, args=(0.01,), daemon=True).start()
+    with run_server(apple_server.AppleServer()) as server:
         settings.APPLE_SIGN_IN_CLIENT = "accounts.apple_client.HttpAppleSignInClient"
-        settings.APPLE_BASE_URL = f"http://127.0.0.1:{server.server_port}"
+        settings.APPLE_BASE_URL = server.origin
         settings.APPLE_CLIENT_ID = apple_server.CLIENT_ID
         settings.APPLE_TEAM_ID = apple_server.TEAM_ID
         settings.APPLE_KEY_ID = apple_server.CLIENT_KEY_ID
@@ -36,7 +35,6 @@ def apple(settings):
             serialization.NoEncryption(),
         ).decode()
         yield server
-        server.shutdown()
 
 
 def sign_in(apple, identity_token=None, **overrides):
@@ -138,6 +136,15 @@ def test_authorization_code_of_another_subject_is_refused(apple):
 @pytest.mark.parametrize("path", ["/auth/keys", "/auth/token"])
 def test_apple_outage_is_reported(apple, path):
     apple.failure_counts_by_path[path] = 1
+
+    assert get_error(sign_in(apple)) == (503, "apple_unavailable")
+
+
+@pytest.mark.parametrize("path", ["/auth/keys", "/auth/token"])
+def test_slowly_arriving_reply_ends_at_the_total_deadline(apple, monkeypatch, path):
+    monkeypatch.setattr("accounts.apple_client.REQUEST_TIMEOUT_SECONDS", 0.5)
+    # Each byte arrives well inside the deadline, so a per-read timeout would accept the reply.
+    apple.byte_intervals_by_path[path] = 0.01
 
     assert get_error(sign_in(apple)) == (503, "apple_unavailable")
 

@@ -1,10 +1,10 @@
 import json
-import threading
 
 import pytest
 from cryptography.hazmat.primitives.serialization import Encoding
 
 from config import settings as production_settings
+from tests.http_server import run_server
 from tests.subscriptions.app_store_signer import BUNDLE_ID, AppStoreSigner
 from tests.subscriptions.google_play_server import PACKAGE_NAME, GooglePlayServer
 from tests.subscriptions.requests import NOW
@@ -33,12 +33,10 @@ def signer(production_verifiers, settings, tmp_path):
 
 @pytest.fixture
 def google_play(production_verifiers, settings, tmp_path):
-    with GooglePlayServer() as server:
-        threading.Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
+    with run_server(GooglePlayServer()) as server:
         account_path = tmp_path / "service-account.json"
         account_path.write_text(json.dumps(server.build_service_account()))
         settings.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE = str(account_path)
         settings.GOOGLE_PLAY_PACKAGE_NAME = PACKAGE_NAME
-        settings.GOOGLE_PLAY_BASE_URL = server.base_url
+        settings.GOOGLE_PLAY_BASE_URL = server.origin
         yield server
-        server.shutdown()

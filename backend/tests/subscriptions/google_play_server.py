@@ -1,15 +1,13 @@
-"""A loopback stand-in for Google's token endpoint and the Android Publisher API."""
+"""A loopback mock of Google's token endpoint and the Android Publisher API."""
 
 import json
-import time
-from contextlib import suppress
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qs
 
 import jwt
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import rsa
 
+from tests.http_server import LoopbackRequestHandler, LoopbackServer
 from tests.subscriptions.requests import MONTHLY_PRODUCT_ID, add_days
 
 PACKAGE_NAME = "test.tidytuft.app"
@@ -28,7 +26,7 @@ def build_purchase(state="ACTIVE", *, expires_at=None, product_id=MONTHLY_PRODUC
     }
 
 
-class GooglePlayRequestHandler(BaseHTTPRequestHandler):
+class GooglePlayRequestHandler(LoopbackRequestHandler):
     def do_GET(self):
         self.server.query_count += 1
         token = self.path.removeprefix(f"{PURCHASES_PATH}/subscriptionsv2/tokens/")
@@ -42,7 +40,7 @@ class GooglePlayRequestHandler(BaseHTTPRequestHandler):
             self.send_json(400, {"error": {"message": "Invalid Value"}})
 
     def do_POST(self):
-        body = self.rfile.read(int(self.headers["Content-Length"])).decode()
+        body = self.read_body()
         if self.path == "/token":
             self.server.token_claims = jwt.decode(
                 parse_qs(body)["assertion"][0],
@@ -57,22 +55,16 @@ class GooglePlayRequestHandler(BaseHTTPRequestHandler):
             self.send_json(self.server.acknowledge_status, {})
 
     def send_json(self, status, body):
-        self.send_response(status)
-        self.send_header("Content-Type", "application/json")
-        self.end_headers()
-        with suppress(ConnectionError):
-            for character in json.dumps(body):
-                self.wfile.write(character.encode())
-                time.sleep(self.server.byte_interval_seconds)
-
-    def log_message(self, format, *args):
-        pass
+        self.send_body(
+            status,
+            json.dumps(body).encode(),
+            byte_interval_seconds=self.server.byte_interval_seconds,
+        )
 
 
-class GooglePlayServer(ThreadingHTTPServer):
+class GooglePlayServer(LoopbackServer):
     def __init__(self):
-        super().__init__(("127.0.0.1", 0), GooglePlayRequestHandler)
-        self.base_url = f"http://127.0.0.1:{self.server_port}"
+        super().__init__(GooglePlayRequestHandler)
         self.purchases = {}
         self.query_count = 0
         self.byte_interval_seconds = 0
@@ -91,5 +83,5 @@ class GooglePlayServer(ThreadingHTTPServer):
         return {
             "client_email": "server@tidytuft.test",
             "private_key": private_key.decode(),
-            "token_uri": f"{self.base_url}/token",
+            "token_uri": f"{self.origin}/token",
         }
