@@ -10,6 +10,9 @@ class RedactingFormatter(logging.Formatter):
     """Keeps tokens and users' text out of the lines that libraries log."""
 
     def format(self, record: logging.LogRecord) -> str:
+        # Celery formats a failed task's exception into its line as the argument `exc`.
+        if isinstance(record.args, dict) and "exc" in record.args:
+            record.args = {**record.args, "exc": "<exception>"}
         return EXPORT_TOKEN_PATTERN.sub("<token>", super().format(record))
 
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
