@@ -14,7 +14,7 @@ from django.utils.module_loading import import_string
 from accounts.models import EmailCode
 from common.errors import ApiError, ErrorCode
 from common.outbound import release_database_connection
-from common.rate_limits import RateLimit, SubjectLimit, consume_rate_limits, refund_rate_limits
+from common.rate_limits import RateLimit, bind_limits, consume_rate_limits, refund_rate_limits
 
 logger = logging.getLogger(__name__)
 
@@ -38,7 +38,7 @@ class EmailCodeAuthenticator:
     """Proves control of an email address with a single-use code."""
 
     def send_code(self, *, email: str, client_ip: str) -> None:
-        limits = _bind_limits(EMAIL_SEND_LIMITS, email) + _bind_limits(IP_SEND_LIMITS, client_ip)
+        limits = bind_limits(EMAIL_SEND_LIMITS, email) + bind_limits(IP_SEND_LIMITS, client_ip)
         consume_rate_limits(limits)
         code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
         release_database_connection()
@@ -64,8 +64,8 @@ class EmailCodeAuthenticator:
 
     def verify_code(self, *, email: str, code: str, client_ip: str) -> None:
         # Counted as a failure in advance, so that concurrent guesses cannot exceed the limits.
-        limits = _bind_limits(EMAIL_FAILURE_LIMITS, email)
-        limits += _bind_limits(IP_FAILURE_LIMITS, client_ip)
+        limits = bind_limits(EMAIL_FAILURE_LIMITS, email)
+        limits += bind_limits(IP_FAILURE_LIMITS, client_ip)
         consume_rate_limits(limits)
         active_code = EmailCode.objects.filter(email=email, expires_at__gt=timezone.now())
         is_attempt_allowed = active_code.filter(attempt_count__lt=MAX_ATTEMPTS_PER_CODE).update(
@@ -82,10 +82,6 @@ class EmailCodeAuthenticator:
 def get_email_code_authenticator() -> EmailCodeAuthenticator:
     authenticator: EmailCodeAuthenticator = import_string(settings.EMAIL_CODE_AUTHENTICATOR)()
     return authenticator
-
-
-def _bind_limits(limits: tuple[RateLimit, ...], subject: str) -> list[SubjectLimit]:
-    return [(limit, subject) for limit in limits]
 
 
 def _hash_code(email: str, code: str) -> str:

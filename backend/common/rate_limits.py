@@ -37,6 +37,10 @@ INCREMENT_SQL = f"""
 """
 
 
+def bind_limits(limits: Iterable[RateLimit], subject: str) -> list[SubjectLimit]:
+    return [(limit, subject) for limit in limits]
+
+
 @transaction.atomic
 def consume_rate_limits(limits: Iterable[SubjectLimit]) -> None:
     """Increment every counter, or none and raise `rate_limited` if one is at its maximum."""

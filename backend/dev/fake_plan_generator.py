@@ -2,7 +2,7 @@ import time
 
 from django.conf import settings
 
-from dev.catalogue import find_starter_plan
+from dev.catalog import find_starter_plan
 from dev.pattern_plans import find_pattern_plan
 from dev.plan_templates import compose_plan
 from plan_generation.generator import PlanGenerator

@@ -3,7 +3,7 @@ import time
 
 from django.conf import settings
 
-from dev.catalogue import STARTER_PLANS, split_words
+from dev.catalog import STARTER_PLANS, split_words
 from plan_generation.substeps.generator import SubstepGenerator, SubstepRequest
 from plan_generation.substeps.serializers import MAX_SUBSTEP_COUNT, MIN_SUBSTEP_COUNT
 

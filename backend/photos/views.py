@@ -13,7 +13,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from common.errors import ErrorCode
 from common.negotiation import IgnoreAcceptNegotiation
-from common.requests import validate_body
+from common.requests import validate_body, validate_query
 from common.schema import AUTHENTICATION_ERRORS, BODY_ERRORS, describe_errors
 from photos.models import PhotoSlot
 from photos.serializers import (
@@ -73,9 +73,7 @@ class PhotoView(APIView):
     )
     def get(self, request: Request, session_id: UUID, slot: str) -> HttpResponseBase:
         """Return the signed-in user's photo as a JPEG. Supports If-None-Match."""
-        query = PhotoQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        size = query.validated_data["size"]
+        size = validate_query(request, PhotoQuerySerializer)["size"]
         photo = get_photo(user=get_request_user(request), session_id=session_id, slot=slot)
         etag = f'"{photo.key}-{size}"'
         response = get_conditional_response(request, etag=etag) or HttpResponse(
@@ -99,10 +97,9 @@ class PhotoView(APIView):
     )
     def delete(self, request: Request, session_id: UUID, slot: str) -> Response:
         """Delete the photo in the slot. Idempotent."""
-        query = PhotoRemovalSerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
+        query = validate_query(request, PhotoRemovalSerializer)
         user = get_request_user(request)
-        delete_photo(**query.validated_data, user=user, session_id=session_id, slot=slot)
+        delete_photo(**query, user=user, session_id=session_id, slot=slot)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

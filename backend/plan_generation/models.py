@@ -5,7 +5,7 @@ from plan_generation.idempotency import MAX_KEY_LENGTH
 
 
 class Generation(models.Model):
-    """A quota reservation while `result` is NULL, and afterwards the stored idempotent result."""
+    """A quota reservation while `result` is NULL, and afterward the stored idempotent result."""
 
     user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, db_index=False)
     # Scopes a key to one endpoint, since the endpoints' results have different shapes.

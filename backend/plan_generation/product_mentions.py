@@ -10,7 +10,7 @@ NAMED_DRAIN_CLEANERS = r"drano|liquid plumb?e?r|green gobbler|caustic soda|lye"
 PATTERN_BY_PRODUCT = {
     Product.BLEACH: (
         r"(?:chlorine )?bleach(?:es)?|bleaching|chlorine|(?:sodium )?hypochlorite|clorox|domestos"
-        # Most mould removers are bleach.
+        # Most mold removers are bleach.
         r"|tilex|(?:mou?ld|mildew) (?:remover|spray|killer)s?"
     ),
     Product.AMMONIA: r"ammonia|ammoniated|ammonium hydroxide",

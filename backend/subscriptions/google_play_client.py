@@ -47,7 +47,7 @@ def fetch_purchase(purchase_token: str) -> Purchase:
     try:
         return Purchase.model_validate_json(response.content)
     except ValidationError as error:
-        raise _report_failure("the response is not a SubscriptionPurchaseV2") from error
+        raise _create_unavailable_error("the response is not a SubscriptionPurchaseV2") from error
 
 
 def acknowledge_purchase(*, product_id: str, purchase_token: str) -> None:
@@ -68,7 +68,7 @@ def _send_request(method: str, path: str) -> requests.Response:
     except (requests.RequestException, GoogleAuthError, TimeoutError) as error:
         future.cancel()
         # The exception's message has the URL, and with it the purchase token.
-        raise _report_failure(type(error).__name__) from error
+        raise _create_unavailable_error(type(error).__name__) from error
     return response
 
 
@@ -83,9 +83,9 @@ def get_session(service_account_file: str) -> AuthorizedSession:
 
 def _check_status(response: requests.Response) -> None:
     if not response.ok:
-        raise _report_failure(f"HTTP {response.status_code}")
+        raise _create_unavailable_error(f"HTTP {response.status_code}")
 
 
-def _report_failure(reason: str) -> ApiError:
+def _create_unavailable_error(reason: str) -> ApiError:
     logger.error("Google Play request failed: %s", reason)
     return ApiError(ErrorCode.STORE_UNAVAILABLE)

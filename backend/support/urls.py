@@ -1,8 +1,8 @@
 from django.urls import path
 
-from support import views
+from support import pages, views
 
 urlpatterns = [
     path("plans/report", views.PlanReportView.as_view()),
-    *(path(slug, views.render_page, {"slug": slug}) for slug in views.PAGE_TITLES),
+    *(path(slug, pages.render_page, {"slug": slug}) for slug in pages.PAGE_TITLES),
 ]

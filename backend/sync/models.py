@@ -3,6 +3,8 @@ import uuid
 from django.conf import settings
 from django.db import models
 
+from sync.limits import MAX_KEY_LENGTH
+
 
 class RecordKind(models.TextChoices):
     """Parents precede their children."""
@@ -37,7 +39,7 @@ class SyncedRecord(models.Model):
     user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, db_index=False)
     kind = models.CharField(max_length=16, choices=RecordKind)
     # Devices create ids, so they are unique per user only.
-    record_id = models.CharField(max_length=100)
+    record_id = models.CharField(max_length=MAX_KEY_LENGTH)
     # The room whose deletion removes this row.
     room_id = models.UUIDField(null=True)
     # The API representation. NULL in a tombstone.

@@ -1,10 +1,11 @@
 from django.urls import path
 from django.views.decorators.gzip import gzip_page
 
-from sync import views
+from sync.export.views import ExportArchiveView, ExportLinkView
+from sync.views import SyncView
 
 urlpatterns = [
-    path("sync", gzip_page(views.SyncView.as_view())),
-    path("export", views.ExportLinkView.as_view()),
-    path("export/<str:token>", views.ExportArchiveView.as_view(), name="export-archive"),
+    path("sync", gzip_page(SyncView.as_view())),
+    path("export", ExportLinkView.as_view()),
+    path("export/<str:token>", ExportArchiveView.as_view(), name="export-archive"),
 ]

@@ -24,7 +24,7 @@ def run_concurrently(function, count):
     """Call `function(index)` in `count` threads at once. Requires `transactional_db`."""
     barrier = threading.Barrier(count)
 
-    def run(index):
+    def call_function(index):
         barrier.wait()
         try:
             return function(index)
@@ -32,4 +32,4 @@ def run_concurrently(function, count):
             connection.close()
 
     with ThreadPoolExecutor(count) as executor:
-        return list(executor.map(run, range(count)))
+        return list(executor.map(call_function, range(count)))

@@ -33,7 +33,7 @@ def is_port_open(port):
 
 @contextmanager
 def reserve_database_name():
-    """Yield an unused name, and afterwards drop the database that has it."""
+    """Yield an unused name, and afterward drop the database that has it."""
     database_name = f"test_tidytuft_{uuid.uuid4().hex}"
     try:
         yield database_name

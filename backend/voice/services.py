@@ -15,7 +15,7 @@ from accounts.services import lock_user
 from common.errors import ApiError, ErrorCode
 from common.file_deletion import schedule_file_deletion
 from common.outbound import release_database_connection
-from common.rate_limits import RateLimit, consume_rate_limits, refund_rate_limits
+from common.rate_limits import RateLimit, bind_limits, consume_rate_limits, refund_rate_limits
 from common.storage import convert_storage_errors, get_user_directory
 from subscriptions.entitlement import require_pro
 from voice.models import VoiceClip
@@ -75,7 +75,7 @@ def _read_clip(*, user: User, cache_key: str) -> bytes | None:
 
 
 def _synthesize_clip(*, user: User, synthesizer: SpeechSynthesizer, text: str) -> bytes:
-    limits = [(limit, str(user.id)) for limit in SYNTHESIS_LIMITS]
+    limits = bind_limits(SYNTHESIS_LIMITS, str(user.id))
     consume_rate_limits(limits)
     release_database_connection()
     try:

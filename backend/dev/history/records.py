@@ -1,4 +1,4 @@
-"""Turns the schedule into the records that a device would have pushed."""
+"""Converts the schedule to the records that a device would have pushed."""
 
 import json
 from dataclasses import dataclass, field
@@ -8,19 +8,19 @@ from random import Random
 from typing import Any
 from uuid import NAMESPACE_URL, uuid5
 
-from dev.catalogue import STARTER_PLANS
+from dev.catalog import STARTER_PLANS
 from dev.history.schedule import ROOM_NAMES, ScheduledSession, list_past_sessions
 from sync.models import RecordKind
 from sync.records import RecordData
 
-DIRECTORY = Path(__file__).parent
-LETTERS = json.loads((DIRECTORY / "letters.json").read_text(encoding="utf-8"))
+DATA_DIRECTORY = Path(__file__).parent
+LETTERS = json.loads((DATA_DIRECTORY / "letters.json").read_text(encoding="utf-8"))
 PLANS: dict[str, dict[str, Any]] = {
     **{
         plan["id"]: {**plan, "origin": "starter", "sourcePrompt": plan["title"]}
         for plan in STARTER_PLANS
     },
-    **json.loads((DIRECTORY / "plans.json").read_text(encoding="utf-8")),
+    **json.loads((DATA_DIRECTORY / "plans.json").read_text(encoding="utf-8")),
 }
 UNREAD_LETTER_KEY = "four-weeks"
 MILLISECONDS_PER_MINUTE = 60_000
@@ -61,27 +61,27 @@ def build_history(today: date) -> History:
     scheduled_sessions = list_past_sessions(today)
     created_at = _get_timestamp(scheduled_sessions[0].get_date(today), hour=9)
     for index, (room_type, name) in enumerate(ROOM_NAMES.items()):
-        room = {"id": _get_id(room_type), "name": name, "icon": room_type}
+        room = {"id": _derive_id(room_type), "name": name, "icon": room_type}
         history.add_record(RecordKind.ROOM, {**room, "createdAt": created_at + index}, created_at)
     for scheduled in scheduled_sessions:
-        _add_day(history, scheduled, scheduled.get_date(today))
+        _add_session_records(history, scheduled, scheduled.get_date(today))
     return history
 
 
-def _add_day(history: History, scheduled: ScheduledSession, day: date) -> None:
+def _add_session_records(history: History, scheduled: ScheduledSession, day: date) -> None:
     session = _build_session(history, scheduled, day)
     ended_at = session["endedAt"]
+    room_type = PLANS[scheduled.plan_key]["roomType"]
     history.add_record(RecordKind.PLAN, _build_plan(scheduled.plan_key, session), ended_at)
     # The letter's id and the session's states depend on the history before the session.
     if scheduled.letter_key is not None:
-        letter = _build_letter(history, scheduled.letter_key, session, scheduled.plan_key)
+        letter = _build_letter(history, scheduled.letter_key, session, room_type)
         history.add_record(RecordKind.LETTER, letter, ended_at)
     history.add_record(RecordKind.SESSION, session, ended_at)
     history.add_record(RecordKind.CLEANED_DATE, {"id": day.isoformat()}, ended_at)
     if scheduled.mood is not None:
         check_in = {"id": day.isoformat(), "mood": scheduled.mood, "note": scheduled.note}
         history.add_record(RecordKind.CHECK_IN, check_in, session["startedAt"])
-    room_type = PLANS[scheduled.plan_key]["roomType"]
     history.photos.extend(SeededPhoto(session, slot, room_type) for slot in scheduled.photo_slots)
 
 
@@ -102,15 +102,15 @@ def _build_session(history: History, scheduled: ScheduledSession, day: date) -> 
     session_key = f"{scheduled.week_offset}:{scheduled.weekday}"
     random = Random(session_key)
     plan = PLANS[scheduled.plan_key]
-    room_id = _get_id(plan["roomType"])
+    room_id = _derive_id(plan["roomType"])
     done_steps = plan["steps"][: len(plan["steps"]) - scheduled.skipped_step_count]
     estimate_ms = sum(step["estMinutes"] for step in done_steps) * MILLISECONDS_PER_MINUTE
     duration_ms = round(estimate_ms * random.uniform(0.8, 1.4))
     started_at = _get_timestamp(day, hour=random.randint(10, 19), minute=random.randrange(60))
     return {
-        "id": _get_id(session_key),
+        "id": _derive_id(session_key),
         "roomId": room_id,
-        "planId": _get_id(scheduled.plan_key),
+        "planId": _derive_id(scheduled.plan_key),
         "planTitle": plan["title"],
         "steps": plan["steps"],
         "outcomes": ["done"] * len(done_steps) + ["skipped"] * scheduled.skipped_step_count,
@@ -128,7 +128,7 @@ def _build_session(history: History, scheduled: ScheduledSession, day: date) -> 
 
 
 def _build_letter(
-    history: History, letter_key: str, session: RecordData, plan_key: str
+    history: History, letter_key: str, session: RecordData, room_type: str
 ) -> RecordData:
     letter = LETTERS[letter_key]
     # The app's ids, which keep a device from writing the same letter again.
@@ -139,7 +139,7 @@ def _build_letter(
         "roomDone": f"{session['roomId']}:{history.find_last_cleaned_date(session['roomId'])}",
     }
     body = "\n".join(letter["paragraphs"]).format(
-        room=ROOM_NAMES[PLANS[plan_key]["roomType"]],
+        room=ROOM_NAMES[room_type],
         chore=session["planTitle"],
         steps=f"{session['outcomes'].count('done')} steps",
     )
@@ -161,7 +161,7 @@ def _get_house_state(last_cleaned_on: date | None, day: date) -> int:
     return 1 + sum(day_count >= threshold for threshold in HOUSE_STATE_THRESHOLDS)
 
 
-def _get_id(key: str) -> str:
+def _derive_id(key: str) -> str:
     return str(uuid5(NAMESPACE_URL, f"tidytuft:history:{key}"))
 
 

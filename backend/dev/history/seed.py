@@ -24,7 +24,7 @@ def seed_history(*, user: User, today: date) -> None:
     if SyncedRecord.objects.filter(user=user).exists():
         return
     history = build_history(today)
-    records = {kind: list(records.values()) for kind, records in history.records.items()}
+    records = {kind: list(by_id.values()) for kind, by_id in history.records.items()}
     if refusals := push_changes(user=user, records=records, deleted_plan_ids=[]).refusals:
         raise ValueError(f"push_changes refused seeded records: {refusals}")
     for photo in history.photos:

@@ -31,10 +31,13 @@ SUBSTEPS_SCHEMA = build_object_schema(
 
 
 class ModelSubstepGenerator(SubstepGenerator):
+    def __init__(self) -> None:
+        self._client = ModelClient()
+
     def generate_substeps(
         self, request: SubstepRequest, *, timeout_seconds: float, rejection_reason: str | None
     ) -> object:
-        return ModelClient().request_json(
+        return self._client.request_json(
             system_prompt=SUBSTEPS_PROMPT,
             user_data={
                 "title": request.title,

@@ -65,7 +65,3 @@ class PullPageSerializer(serializers.Serializer[Any]):
     hasMore = serializers.BooleanField()
     records = PulledRecordsSerializer()
     deletedIds = DeletedIdsSerializer()
-
-
-class ExportLinkSerializer(serializers.Serializer[Any]):
-    path = serializers.CharField(help_text="Relative to the API address. Valid for 5 minutes.")

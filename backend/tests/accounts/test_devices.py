@@ -20,7 +20,7 @@ def get_account(access_token):
     return create_token_client(access_token).get("/account")
 
 
-def refresh(client, refresh_token):
+def request_refresh(client, refresh_token):
     return client.post("/auth/refresh", {"refreshToken": refresh_token})
 
 
@@ -42,7 +42,7 @@ def test_refresh_token_is_not_an_access_token(tokens):
 
 
 def test_access_token_is_not_a_refresh_token(api_client, tokens):
-    assert get_error(refresh(api_client, tokens.access_token)) == NOT_AUTHENTICATED
+    assert get_error(request_refresh(api_client, tokens.access_token)) == NOT_AUTHENTICATED
 
 
 def test_access_token_expires_after_an_hour(tokens, time_machine):
@@ -54,7 +54,7 @@ def test_access_token_expires_after_an_hour(tokens, time_machine):
 def test_refresh_ignores_an_expired_authorization_header(tokens, time_machine):
     time_machine.shift(timedelta(days=2))
 
-    response = refresh(create_token_client(tokens.access_token), tokens.refresh_token)
+    response = request_refresh(create_token_client(tokens.access_token), tokens.refresh_token)
 
     assert get_account(response.json()["accessToken"]).status_code == 200
 
@@ -63,7 +63,7 @@ def test_refresh_extends_the_device_lifetime(api_client, tokens, time_machine):
     statuses = []
     for _ in range(3):
         time_machine.shift(timedelta(days=300))
-        statuses.append(refresh(api_client, tokens.refresh_token).status_code)
+        statuses.append(request_refresh(api_client, tokens.refresh_token).status_code)
 
     assert statuses == [200, 200, 200]
 
@@ -71,14 +71,14 @@ def test_refresh_extends_the_device_lifetime(api_client, tokens, time_machine):
 def test_device_expires_after_an_idle_year(api_client, tokens, time_machine):
     time_machine.shift(timedelta(days=366))
 
-    assert get_error(refresh(api_client, tokens.refresh_token)) == NOT_AUTHENTICATED
+    assert get_error(request_refresh(api_client, tokens.refresh_token)) == NOT_AUTHENTICATED
 
 
 def test_sign_out_revokes_both_tokens_immediately(api_client, tokens):
     sign_out(api_client, tokens.refresh_token)
 
     assert get_error(get_account(tokens.access_token)) == NOT_AUTHENTICATED
-    assert get_error(refresh(api_client, tokens.refresh_token)) == NOT_AUTHENTICATED
+    assert get_error(request_refresh(api_client, tokens.refresh_token)) == NOT_AUTHENTICATED
 
 
 def test_sign_out_is_idempotent(api_client, tokens):

@@ -1,6 +1,6 @@
 import pytest
 
-from dev.catalogue import STARTER_PLANS
+from dev.catalog import STARTER_PLANS
 from plan_generation.substeps.services import generate_substeps
 from tests.factories import UserFactory
 from tests.plan_generation.outputs import build_step
@@ -20,7 +20,7 @@ def divide_step(steps, step_index=0):
     return result["substeps"]
 
 
-def test_starter_step_gets_the_catalogue_substeps():
+def test_starter_step_gets_the_catalog_substeps():
     steps = STARTER_PLANS[0]["steps"]
     step_index = next(index for index, step in enumerate(steps) if "substeps" in step)
 

@@ -1,6 +1,6 @@
 import pytest
 
-from dev.catalogue import STARTER_PLANS, WORDS_BY_ROOM_TYPE
+from dev.catalog import STARTER_PLANS, WORDS_BY_ROOM_TYPE
 from plan_generation.limits import MAX_STEP_TEXT_LENGTH
 from plan_generation.product_mentions import find_used_products
 from plan_generation.safety import check_safety
@@ -13,7 +13,7 @@ def list_texts(plan):
     return [text for step in plan["steps"] for text in [step["text"], *step.get("substeps", [])]]
 
 
-def test_catalogue_has_at_least_48_plans_with_unique_ids():
+def test_catalog_has_at_least_48_plans_with_unique_ids():
     assert len({plan["id"] for plan in STARTER_PLANS}) == len(STARTER_PLANS) >= 48
 
 

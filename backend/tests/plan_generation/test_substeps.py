@@ -10,7 +10,7 @@ from tests.plan_generation.outputs import build_step
 from tests.plan_generation.requests import get_used_count
 
 SUBSTEPS = ["Pick up the sponge", "Scrub the left half"]
-FAILED = (422, "plan_generation_failed")
+GENERATION_FAILED = (422, "plan_generation_failed")
 
 
 def build_reply(substeps=SUBSTEPS, products=(), **options):
@@ -76,7 +76,7 @@ def test_invalid_output_fails_after_one_retry_and_is_not_counted(
 ):
     model_server.replies = [build_reply(substeps)]
 
-    assert get_error(request_substeps(pro_client)) == FAILED
+    assert get_error(request_substeps(pro_client)) == GENERATION_FAILED
     assert (get_used_count(pro_client), len(model_server.requests)) == (0, 2)
 
 
@@ -99,11 +99,17 @@ def test_substep_that_reacts_with_an_existing_substep_is_retried(model_server, p
 def test_declared_products_are_checked_in_any_language(model_server, pro_client):
     model_server.replies = [build_reply(["Essig sprühen", "Wischen"], ["bleach", "vinegar"])]
 
-    assert get_error(request_substeps(pro_client, texts=["Chlor nehmen", "Putzen"])) == FAILED
+    assert (
+        get_error(request_substeps(pro_client, texts=["Chlor nehmen", "Putzen"]))
+        == GENERATION_FAILED
+    )
 
 
 def test_unsafe_plan_is_refused_without_a_model_request(model_server, pro_client):
-    assert get_error(request_substeps(pro_client, texts=["Use bleach", "Use vinegar"])) == FAILED
+    assert (
+        get_error(request_substeps(pro_client, texts=["Use bleach", "Use vinegar"]))
+        == GENERATION_FAILED
+    )
     assert model_server.requests == []
 
 

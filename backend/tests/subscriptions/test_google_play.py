@@ -144,7 +144,7 @@ def test_plan_change_replaces_the_linked_expiry(plan_change, user):
     assert get_pro_expiry(user) == add_days(30)
 
 
-def test_linked_token_cannot_be_confirmed_afterwards(plan_change, user):
+def test_linked_token_cannot_be_confirmed_afterward(plan_change, user):
     confirm_token(user, "new")
 
     assert get_error(confirm_token(UserFactory(), "old")) == (422, "receipt_revoked")

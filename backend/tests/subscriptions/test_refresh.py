@@ -19,11 +19,11 @@ def subscriber(google_play, user):
 
 @pytest.fixture
 def refresh_at(time_machine):
-    def refresh(time):
+    def run_refresh(time):
         time_machine.move_to(time, tick=False)
         refresh_due_subscriptions()
 
-    return refresh
+    return run_refresh
 
 
 def test_subscription_is_queried_once_a_day(google_play, subscriber, refresh_at):

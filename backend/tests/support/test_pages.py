@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from support.views import PAGE_TITLES
+from support.pages import PAGE_TITLES
 
 pytestmark = pytest.mark.parametrize("slug", PAGE_TITLES)
 

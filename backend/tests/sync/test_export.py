@@ -3,23 +3,17 @@ from datetime import timedelta
 from io import BytesIO
 from zipfile import ZipFile
 
-import pytest
 import time_machine
 from asgiref.sync import async_to_sync
 from django.utils import timezone
 from rest_framework.test import APIClient
 
 from photos.models import Photo
-from sync import export
+from sync.export.tokens import LINK_LIMIT
 from tests.factories import UserFactory
 from tests.helpers import create_authenticated_client, create_token_client, get_error
 from tests.photos.helpers import PHOTO_URL, SESSION_ID, upload_photo
 from tests.sync.helpers import build_check_in, build_room, push_records
-
-
-@pytest.fixture
-def client(authenticated_client):
-    return authenticated_client
 
 
 def create_link(client):
@@ -36,7 +30,7 @@ def download_archive(client):
 
 
 def test_archive_holds_the_account_and_every_page_of_records(client, user, monkeypatch):
-    monkeypatch.setattr(export, "QUERY_PAGE_SIZE", 2)
+    monkeypatch.setattr("sync.export.archive.QUERY_PAGE_SIZE", 2)
     check_ins = [build_check_in(id=f"2027-01-0{day}", note="子供部屋") for day in (1, 2, 3)]
     push_records(client, checkIn=check_ins)
 
@@ -103,7 +97,7 @@ def test_link_token_is_not_an_access_token(client):
 
 
 def test_links_are_rate_limited(client):
-    for _ in range(export.LINK_LIMIT.max_count):
+    for _ in range(LINK_LIMIT.max_count):
         create_link(client)
 
     assert get_error(client.post("/export")) == (429, "rate_limited")

@@ -11,11 +11,6 @@ FIRST_KEY = str(UUID(int=11))
 SECOND_KEY = str(UUID(int=12))
 
 
-@pytest.fixture
-def client(authenticated_client):
-    return authenticated_client
-
-
 def remove_photo(client, updated_at):
     return client.delete(f"{PHOTO_URL}?roomId={ROOM_ID}&updatedAt={updated_at}")
 

@@ -21,11 +21,6 @@ from tests.sync.helpers import (
 )
 
 
-@pytest.fixture
-def client(authenticated_client):
-    return authenticated_client
-
-
 def test_pages_return_each_record_once_in_order(client):
     check_ins = [build_check_in(id=f"2027-01-0{day}") for day in (1, 2, 3)]
     push_records(client, checkIn=check_ins)

@@ -20,11 +20,6 @@ from tests.sync.helpers import (
 )
 
 
-@pytest.fixture
-def client(authenticated_client):
-    return authenticated_client
-
-
 def test_pushed_records_are_pulled_unchanged(client):
     step = {"text": "<b>拭く</b> '; --", "estMinutes": 5, "substeps": ["One", "Two"]}
     records = {

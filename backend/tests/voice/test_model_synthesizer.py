@@ -7,7 +7,7 @@ from tests.processes import find_free_port
 from tests.voice.requests import AUDIO, build_audio_reply, request_clip
 from voice.synthesizer import get_speech_synthesizer
 
-UNAVAILABLE = (503, "speech_unavailable")
+SPEECH_UNAVAILABLE = (503, "speech_unavailable")
 
 pytestmark = pytest.mark.usefixtures("speech_server")
 
@@ -45,14 +45,14 @@ def test_content_type_follows_the_configured_format(pro_user, settings):
 def test_reply_without_audio_is_unavailable_after_one_request(speech_server, pro_user, reply):
     speech_server.replies = [reply]
 
-    assert get_error(request_clip(pro_user)) == UNAVAILABLE
+    assert get_error(request_clip(pro_user)) == SPEECH_UNAVAILABLE
     assert len(speech_server.requests) == 1
 
 
 def test_oversized_audio_is_unavailable(pro_user, monkeypatch):
     monkeypatch.setattr("voice.model_synthesizer.MAX_CLIP_BYTES", len(AUDIO) - 1)
 
-    assert get_error(request_clip(pro_user)) == UNAVAILABLE
+    assert get_error(request_clip(pro_user)) == SPEECH_UNAVAILABLE
 
 
 def test_deadline_covers_a_slowly_arriving_body(speech_server, pro_user, settings):
@@ -65,7 +65,7 @@ def test_deadline_covers_a_slowly_arriving_body(speech_server, pro_user, setting
 def test_unreachable_server_is_unavailable(pro_user, settings):
     settings.SPEECH_BASE_URL = f"http://127.0.0.1:{find_free_port()}/v1"
 
-    assert get_error(request_clip(pro_user)) == UNAVAILABLE
+    assert get_error(request_clip(pro_user)) == SPEECH_UNAVAILABLE
 
 
 @pytest.mark.parametrize(("name", "value"), [("SPEECH_BASE_URL", ""), ("SPEECH_FORMAT", "pcm")])

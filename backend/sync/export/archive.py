@@ -3,43 +3,23 @@
 import io
 import json
 from collections.abc import Iterator
-from datetime import timedelta
 from typing import Any, TypeVar
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
-from django.core import signing
 from django.db.models import Model, QuerySet
 from django.utils import timezone
 
-from accounts.models import Device, User
+from accounts.models import User
 from accounts.serializers import AccountSerializer
 from common.errors import ApiError, ErrorCode
 from common.outbound import release_database_connection
-from common.rate_limits import RateLimit, consume_rate_limits
 from photos.models import Photo, PhotoSize
 from photos.services import read_photo
 from sync.models import RecordKind, SyncedRecord
 
-LINK_LIFETIME = timedelta(minutes=5)
-LINK_LIMIT = RateLimit("export-hour", 10, timedelta(hours=1))
-SIGNING_SALT = "sync.export"
 QUERY_PAGE_SIZE = 500
 
 Row = TypeVar("Row", bound=Model)
-
-
-def create_export_token(device: Device) -> str:
-    """The token grants only the export, until LINK_LIFETIME ends or `device` is revoked."""
-    consume_rate_limits([(LINK_LIMIT, str(device.user_id))])
-    return signing.dumps(str(device.id), salt=SIGNING_SALT)
-
-
-def authenticate_export_token(token: str) -> User:
-    try:
-        device_id = signing.loads(token, salt=SIGNING_SALT, max_age=LINK_LIFETIME)
-        return User.objects.get(devices__id=device_id, devices__expires_at__gt=timezone.now())
-    except (signing.BadSignature, User.DoesNotExist) as error:
-        raise ApiError(ErrorCode.NOT_FOUND, "The export link is invalid or expired.") from error
 
 
 class ChunkBuffer(io.RawIOBase):
@@ -52,7 +32,7 @@ class ChunkBuffer(io.RawIOBase):
         self._content += content
         return len(content)
 
-    def take_content(self) -> bytes:
+    def pop_content(self) -> bytes:
         content, self._content = self._content, bytearray()
         return bytes(content)
 
@@ -69,14 +49,14 @@ def generate_archive(user: User) -> Iterator[bytes]:
             with archive.open(entry, "w") as file:
                 for text in _generate_json_array(user, kind):
                     file.write(text)
-                    yield buffer.take_content()
+                    yield buffer.pop_content()
         for photos in _paginate_rows(Photo.objects.filter(user=user)):
             for photo in photos:
                 if content := _read_existing_photo(photo):
                     name = f"photos/{photo.session_id}-{photo.slot}.jpg"
                     archive.writestr(name, content, ZIP_STORED)
-                    yield buffer.take_content()
-    yield buffer.take_content()
+                    yield buffer.pop_content()
+    yield buffer.pop_content()
 
 
 def _generate_json_array(user: User, kind: str) -> Iterator[bytes]:

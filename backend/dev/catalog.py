@@ -10,8 +10,8 @@ from django.conf import settings
 
 StarterPlan = dict[str, Any]
 
-CATALOGUE_PATH = settings.BASE_DIR / "plan_generation" / "starter_plans.json"
-STARTER_PLANS: list[StarterPlan] = json.loads(CATALOGUE_PATH.read_text(encoding="utf-8"))
+CATALOG_PATH = settings.BASE_DIR / "plan_generation" / "starter_plans.json"
+STARTER_PLANS: list[StarterPlan] = json.loads(CATALOG_PATH.read_text(encoding="utf-8"))
 
 GENERIC_ROOM_TYPE = "generic"
 
@@ -118,7 +118,7 @@ def _match_keywords(plan: StarterPlan, words: set[str], room_type: str | None) -
 
 
 def _score_plan(plan: StarterPlan, words: set[str], room_type: str | None) -> tuple[float, int]:
-    """Rank by matched keywords, then room, then how early the catalogue lists the first match."""
+    """Rank by matched keywords, then room, then how early the catalog lists the first match."""
     indexes = _match_keywords(plan, words, room_type)
     if not indexes:
         return 0, 0

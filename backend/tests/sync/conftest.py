@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+def client(authenticated_client):
+    return authenticated_client
