@@ -7,7 +7,7 @@ import {
   findEarlierCompletionDate,
 } from '../db/deferredCompletions';
 import { findLetter, listLetterQueue, listLetters } from '../db/letters';
-import { listRooms, type RoomSummary } from '../db/rooms';
+import { getRoomSummary, type RoomSummary } from '../db/rooms';
 import type { Session } from '../db/sessions';
 import { saveRecord } from '../db/syncedRecords';
 import { getSyncState } from '../db/syncState';
@@ -61,16 +61,6 @@ export function markLetterRead(scope: AccountScope, letterId: string): Promise<v
     if (letter === null || letter.isRead) return;
     await saveRecord(executor, 'letter', { ...letter, isRead: true }, scope.services.clock.now());
   });
-}
-
-async function getRoomSummary(
-  executor: Executor,
-  roomId: string,
-  today: LocalDate,
-): Promise<RoomSummary> {
-  const room = (await listRooms(executor, today)).find(({ id }) => id === roomId);
-  if (room === undefined) throw new Error(`Room ${roomId} does not exist`);
-  return room;
 }
 
 async function rebuildPriorState(executor: Executor, session: Session): Promise<PriorState> {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { AccountScope } from '../accountScope';
-import { findPlan, type Plan } from '../db/plans';
+import { getPlan, type Plan } from '../db/plans';
 import { assignStagedPhoto } from '../db/stagedPhotos';
 import { deleteRecord, saveRecord } from '../db/syncedRecords';
 import { parsePlanContent, type PlanContent } from '../domain/plan';
@@ -36,8 +36,7 @@ export function updatePlan(
   changes: PlanChanges,
 ): Promise<void> {
   return scope.database.write(async (executor) => {
-    const plan = await findPlan(executor, planId);
-    if (plan === null) throw new Error(`Plan ${planId} does not exist`);
+    const plan = await getPlan(executor, planId);
     const changedPlan = { ...plan, ...changes };
     const values = { ...changedPlan, ...parsePlanContent(changedPlan) };
     await saveRecord(executor, 'plan', values, scope.services.clock.now());

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { AccountScope } from '../accountScope';
-import { findRoom, type Room } from '../db/rooms';
+import { getRoom, type Room } from '../db/rooms';
 import { deleteRecord, saveRecord } from '../db/syncedRecords';
 import { LIMITS } from '../domain/limits';
 import { parseText } from '../domain/text';
@@ -18,8 +18,7 @@ export async function createRoom(scope: AccountScope, input: RoomInput): Promise
 
 export function updateRoom(scope: AccountScope, roomId: string, input: RoomInput): Promise<void> {
   return scope.database.write(async (executor) => {
-    const room = await findRoom(executor, roomId);
-    if (room === null) throw new Error(`Room ${roomId} does not exist`);
+    const room = await getRoom(executor, roomId);
     const values = { ...room, ...parseRoomInput(input) };
     await saveRecord(executor, 'room', values, scope.services.clock.now());
   });

@@ -2,7 +2,7 @@ import type { AccountScope } from '../accountScope';
 import type { Executor } from '../db/database';
 import {
   findOpenSession,
-  findSession,
+  getSession,
   saveSession,
   setRemainderOffer,
   type Session,
@@ -20,8 +20,7 @@ export function applySessionEvent(
 ): Promise<Session> {
   return scope.database.write(
     async (executor) => {
-      const session = await findSession(executor, sessionId);
-      if (session === null) throw new Error(`Session ${sessionId} does not exist`);
+      const session = await getSession(executor, sessionId);
       return saveTransition(executor, session, event, scope.services.clock.now());
     },
     (session) => session.endedAt === null,

@@ -1,6 +1,6 @@
 import type { AccountScope } from '../accountScope';
 import { findSessionPhotos } from '../db/photos';
-import { listRooms } from '../db/rooms';
+import { getRoomSummary } from '../db/rooms';
 import type { Session } from '../db/sessions';
 import { toLocalDate } from '../domain/localDate';
 import type { RoomType } from '../domain/roomType';
@@ -21,9 +21,9 @@ export async function loadShareContent(
   session: Session,
 ): Promise<ShareContent> {
   const today = toLocalDate(scope.services.clock.now());
-  const rooms = await scope.database.read((executor) => listRooms(executor, today));
-  const room = rooms.find(({ id }) => id === session.roomId);
-  if (room === undefined) throw new Error(`Room ${session.roomId} does not exist`);
+  const room = await scope.database.read((executor) =>
+    getRoomSummary(executor, session.roomId, today),
+  );
 
   const photos = await scope.database.read((executor) => findSessionPhotos(executor, session.id));
   const after = photos.after ? await loadPhotoUri(scope, photos.after, 'full') : null;

@@ -4,11 +4,11 @@ import type { AccountScope } from '../accountScope';
 import { getCachedAccount } from '../db/accountCache';
 import { findLastCleanedDate } from '../db/cleanedDates';
 import type { Executor } from '../db/database';
-import { findPlan } from '../db/plans';
-import { listRooms } from '../db/rooms';
+import { getPlan } from '../db/plans';
+import { getRoomSummary } from '../db/rooms';
 import {
   findOpenSession,
-  findSession,
+  getSession,
   saveSession,
   setRemainderOffer,
   type Session,
@@ -54,7 +54,7 @@ export function startSession(
     }
 
     const content = await prepareContent(executor, source, now);
-    const room = (await listRooms(executor, today)).find(({ id }) => id === content.roomId);
+    const room = await getRoomSummary(executor, content.roomId, today);
     const { audioDefault } = getCachedAccount(scope.accountCache.get());
     const sessionId = randomUUID();
     await saveSession(
@@ -67,7 +67,7 @@ export function startSession(
         state: 'active',
         audioMode: getAllowedAudioMode(audioDefault, readIsPro(scope)),
         initialHouseState: getHouseState(await findLastCleanedDate(executor, today), today),
-        initialRoomState: getHouseState(room?.lastCleanedOn ?? null, today),
+        initialRoomState: getHouseState(room.lastCleanedOn, today),
         activeDurationMs: 0,
         startedAt: now,
         lastActionAt: now,
@@ -91,16 +91,14 @@ async function prepareContent(
   now: number,
 ): Promise<SessionContent> {
   if (source.type === 'remainder') {
-    const session = await findSession(executor, source.sessionId);
-    if (session === null) throw new Error(`Session ${source.sessionId} does not exist`);
+    const session = await getSession(executor, source.sessionId);
     const { roomId, planId, planTitle, steps, outcomes } = session;
     return { roomId, planId, planTitle, steps: steps.slice(outcomes.length) };
   }
 
   const planId =
     source.type === 'plan' ? source.planId : await ensureStarterCopy(executor, source, now);
-  const plan = await findPlan(executor, planId);
-  if (plan === null) throw new Error(`Plan ${planId} does not exist`);
+  const plan = await getPlan(executor, planId);
   if (plan.isDraft) await saveRecord(executor, 'plan', { ...plan, isDraft: false }, now);
   return { roomId: plan.roomId, planId: plan.id, planTitle: plan.title, steps: plan.steps };
 }

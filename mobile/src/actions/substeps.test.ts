@@ -2,7 +2,7 @@ import { createErrorReply } from '../../test/fakes/FakeServer';
 import { createOpenSessionFixture } from '../../test/session';
 import { createSignedInDevice } from '../../test/TestDevice';
 import { findPlan } from '../db/plans';
-import { findSession } from '../db/sessions';
+import { getSession } from '../db/sessions';
 import { getCurrentTask } from '../domain/currentTask';
 import { updatePlan } from './plans';
 import { applySessionEvent } from './sessionEvents';
@@ -18,11 +18,7 @@ async function createSession({ isPro = true, isOnline = true, hasAiConsent = tru
   await updatePreferences(scope, { hasAiConsent });
   server.setHandler(ROUTE, () => ({ status: 200, data: { substeps: SUBSTEPS } }));
   const sessionId = await createOpenSessionFixture(scope);
-  async function readSession() {
-    const session = await scope.database.read((executor) => findSession(executor, sessionId));
-    if (session === null) throw new Error(`Session ${sessionId} does not exist`);
-    return session;
-  }
+  const readSession = () => scope.database.read((executor) => getSession(executor, sessionId));
   const session = await readSession();
   const readPlan = () => scope.database.read((executor) => findPlan(executor, session.planId));
   return { scope, server, session, readSession, readPlan };

@@ -30,6 +30,12 @@ export async function findPlan(executor: Executor, planId: string): Promise<Plan
   return (await executor.select().from(plans).where(eq(plans.id, planId)).get()) ?? null;
 }
 
+export async function getPlan(executor: Executor, planId: string): Promise<Plan> {
+  const plan = await findPlan(executor, planId);
+  if (plan === null) throw new Error(`Plan ${planId} does not exist`);
+  return plan;
+}
+
 /** True if a plan has this id, or had it before its deletion. */
 export async function isPlanIdUsed(executor: Executor, planId: string): Promise<boolean> {
   const tombstone = await executor

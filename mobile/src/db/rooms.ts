@@ -40,3 +40,19 @@ export function listRooms(executor: Executor, today: LocalDate): Promise<RoomSum
 export async function findRoom(executor: Executor, roomId: string): Promise<Room | null> {
   return (await executor.select().from(rooms).where(eq(rooms.id, roomId)).get()) ?? null;
 }
+
+export async function getRoom(executor: Executor, roomId: string): Promise<Room> {
+  const room = await findRoom(executor, roomId);
+  if (room === null) throw new Error(`Room ${roomId} does not exist`);
+  return room;
+}
+
+export async function getRoomSummary(
+  executor: Executor,
+  roomId: string,
+  today: LocalDate,
+): Promise<RoomSummary> {
+  const room = (await listRooms(executor, today)).find(({ id }) => id === roomId);
+  if (room === undefined) throw new Error(`Room ${roomId} does not exist`);
+  return room;
+}

@@ -10,6 +10,12 @@ export async function findSession(executor: Executor, sessionId: string): Promis
   return (await executor.select().from(sessions).where(eq(sessions.id, sessionId)).get()) ?? null;
 }
 
+export async function getSession(executor: Executor, sessionId: string): Promise<Session> {
+  const session = await findSession(executor, sessionId);
+  if (session === null) throw new Error(`Session ${sessionId} does not exist`);
+  return session;
+}
+
 /** Returns the active or paused session. A device has at most one. */
 export async function findOpenSession(executor: Executor): Promise<Session | null> {
   return (await executor.select().from(sessions).where(isNull(sessions.endedAt)).get()) ?? null;

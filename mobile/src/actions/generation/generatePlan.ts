@@ -6,7 +6,7 @@ import { GENERATION_TIMEOUT_MS } from '../../api/plans';
 import type { Executor } from '../../db/database';
 import { listGenerationRequests, saveGenerationRequest } from '../../db/generationRequests';
 import { findPlan, listRoomPlans, type Plan } from '../../db/plans';
-import { findRoom } from '../../db/rooms';
+import { getRoom } from '../../db/rooms';
 import { LIMITS } from '../../domain/limits';
 import { foldText, parseText } from '../../domain/text';
 import { sendGenerationRequest } from './sendGenerationRequest';
@@ -62,8 +62,7 @@ async function storeRequest(
 ): Promise<string> {
   const { roomId, planId = null } = input;
   const text = parseText('text', input.text, LIMITS.choreText);
-  const room = await findRoom(executor, roomId);
-  if (room === null) throw new Error(`Room ${roomId} does not exist`);
+  const room = await getRoom(executor, roomId);
   const plan = planId === null ? null : await findPlan(executor, planId);
 
   const unresolvedRequest = (await listGenerationRequests(executor)).find(
