@@ -1,4 +1,9 @@
-import { keepPreviousData, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { AccountScope } from '../accountScope';
@@ -8,6 +13,9 @@ import { useRequiredContext } from './useRequiredContext';
 export const DATABASE_QUERY_KEY = 'database';
 
 const AccountScopeContext = createContext<AccountScope | null>(null);
+
+// The default scheduler is a timer, which can let a frame pass between a write and its render.
+notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
