@@ -170,7 +170,8 @@ export default defineConfig(
   createBoundary(getLayerFiles('{api,services}'), [
     createLayerPattern(['actions', 'db', 'sync', ...UI_LAYERS]),
   ]),
-  createBoundary(getLayerFiles('{actions,sync}'), [createLayerPattern(UI_LAYERS)]),
+  createBoundary(getLayerFiles('actions'), [createLayerPattern(['sync', ...UI_LAYERS])]),
+  createBoundary(getLayerFiles('sync'), [createLayerPattern(UI_LAYERS)]),
   createBoundary(getLayerFiles('{context,hooks}'), [createLayerPattern(['components', 'screens'])]),
   createBoundary(getLayerFiles('components'), COMPONENT_PATTERNS),
   createBoundary(getLayerFiles('components/ui'), COMPONENT_PATTERNS, { allowGluestack: true }),

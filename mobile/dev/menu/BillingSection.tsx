@@ -7,6 +7,7 @@ import { Button, SectionHeader, SegmentedControl } from '../../src/components/ui
 import { useErrorToast } from '../../src/components/useErrorToast';
 import { useAuthState } from '../../src/context/AuthProvider';
 import { useObservable } from '../../src/context/useObservable';
+import { saveServerAccount } from '../../src/db/accountCache';
 import { spacing } from '../../src/theme';
 import { BILLING_OUTCOMES } from '../billing/fakeSubscription';
 import type { DevSettings } from '../devSettings';
@@ -25,7 +26,7 @@ export function BillingSection({ settings, onLapse }: BillingSectionProps): Reac
     await settings.update((current) => ({ ...current, subscription: null }));
     await scope.purchase.update(() => null);
     const { data: serverAccount } = await scope.api.post<Account>('/dev/subscription/lapse');
-    await scope.accountCache.update((cache) => ({ ...cache, serverAccount }));
+    await saveServerAccount(scope.accountCache, serverAccount);
     onLapse();
   }
 

@@ -6,6 +6,7 @@ import { findInterruptedSessionId } from '../actions/sessionEvents';
 import { revokeRefreshToken } from '../api/auth';
 import { createApiClient } from '../api/client';
 import type { SignInResult } from '../api/generated';
+import { saveServerAccount } from '../db/accountCache';
 import { loadSignedInAccount } from '../db/credentials';
 import { beginRestore } from '../db/syncState';
 import type { Account } from '../domain/account';
@@ -98,7 +99,7 @@ export function createAuthController(services: Services): AuthController {
       }
       const scope = await openScope(account);
       await scope.credentials.update(() => ({ accessToken, refreshToken }));
-      await scope.accountCache.update((cache) => ({ ...cache, serverAccount: account }));
+      await saveServerAccount(scope.accountCache, account);
       if (hasBackup) await scope.database.write(beginRestore);
       await storeSignedInAccount(account);
       if (state.get().status !== 'signedIn') await enterAccount(scope);

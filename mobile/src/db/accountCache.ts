@@ -25,3 +25,11 @@ export function loadAccountCache(
 export function getCachedAccount({ serverAccount, pendingPatch }: AccountCache): Account {
   return { ...serverAccount, ...pendingPatch };
 }
+
+/** Pending settings still override `serverAccount`. */
+export function saveServerAccount(
+  accountCache: PersistedStore<AccountCache>,
+  serverAccount: Account,
+): Promise<void> {
+  return accountCache.update((cache) => ({ ...cache, serverAccount }));
+}

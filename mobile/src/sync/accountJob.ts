@@ -1,18 +1,9 @@
 import type { AccountScope } from '../accountScope';
-import { fetchAccount, patchAccount } from '../api/account';
+import { refreshAccount } from '../actions/refreshAccount';
+import { patchAccount } from '../api/account';
 import { getApiErrorCode } from '../api/apiError';
+import { saveServerAccount } from '../db/accountCache';
 import type { BackgroundJob } from './scheduler';
-
-/** Replaces the cached account with the server's. Pending settings still override it. */
-export async function refreshAccount(scope: AccountScope): Promise<void> {
-  const { proExpiresAt } = scope.accountCache.get().serverAccount;
-  const serverAccount = await fetchAccount(scope.api);
-  // The reply may predate a purchase that was confirmed during the request.
-  if (scope.accountCache.get().serverAccount.proExpiresAt !== proExpiresAt) {
-    return refreshAccount(scope);
-  }
-  await scope.accountCache.update((cache) => ({ ...cache, serverAccount }));
-}
 
 async function pushPendingSettings(scope: AccountScope): Promise<void> {
   const { pendingPatch } = scope.accountCache.get();
@@ -30,7 +21,7 @@ async function pushTimeZone(scope: AccountScope): Promise<void> {
   if (timezone === scope.accountCache.get().serverAccount.timezone) return;
   try {
     const serverAccount = await patchAccount(scope.api, { timezone });
-    await scope.accountCache.update((cache) => ({ ...cache, serverAccount }));
+    await saveServerAccount(scope.accountCache, serverAccount);
   } catch (error) {
     // The device can know a zone that the server's time zone database lacks.
     if (getApiErrorCode(error) !== 'validation_error') throw error;

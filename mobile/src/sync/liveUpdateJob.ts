@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import type { AccountScope } from '../accountScope';
 import { requestSync } from '../actions/backup';
+import { refreshAccount } from '../actions/refreshAccount';
 import { ApiError } from '../api/apiError';
-import { refreshAccount } from './accountJob';
 import type { BackgroundJob } from './scheduler';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;

@@ -5,7 +5,7 @@ import { createSignedInDevice, type TestDevice } from '../../test/TestDevice';
 import type { AccountScope } from '../accountScope';
 import { purchaseProduct, restorePurchase } from '../actions/billing/checkout';
 import { readEntitlement, readIsPro, subscribeToEntitlement } from '../actions/entitlement';
-import { refreshAccount } from './accountJob';
+import { refreshAccount } from '../actions/refreshAccount';
 import { purchaseConfirmationJob, serverRenewalJob, storeStatusJob } from './subscriptionJobs';
 
 const PRODUCT_ID = 'tidytuft.pro.monthly';

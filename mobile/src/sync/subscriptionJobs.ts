@@ -2,7 +2,7 @@ import { getBillingMutex } from '../actions/billing/billingMutex';
 import { confirmPurchase } from '../actions/billing/confirmation';
 import { refreshStoreStatus } from '../actions/billing/storeStatus';
 import { readIsPro, subscribeToEntitlement } from '../actions/entitlement';
-import { refreshAccount } from './accountJob';
+import { refreshAccount } from '../actions/refreshAccount';
 import type { BackgroundJob } from './scheduler';
 
 /** A renewal is due at the moment when Pro ends. */

@@ -3,6 +3,7 @@ import { HttpStatusCode } from 'axios';
 import type { AccountScope } from '../../accountScope';
 import { ApiError } from '../../api/apiError';
 import { confirmSubscription } from '../../api/subscription';
+import { saveServerAccount } from '../../db/accountCache';
 import { isPurchaser } from '../../db/purchase';
 import type { Purchase, Refusal, StoreSubscription } from '../../domain/subscription';
 
@@ -28,7 +29,7 @@ export async function confirmPurchase(
     purchase.isRestore && (await isPurchaser(scope.services.settingsStorage, scope.accountId));
   try {
     const serverAccount = await confirmSubscription(scope.api, { store, receipt, isRestore });
-    await scope.accountCache.update((cache) => ({ ...cache, serverAccount }));
+    await saveServerAccount(scope.accountCache, serverAccount);
     await scope.purchase.update(() => ({ ...purchase, confirmation: 'confirmed' }));
     return 'confirmed';
   } catch (error) {

@@ -7,7 +7,7 @@ import { findPlan } from '../../db/plans';
 import { assignStagedPhoto } from '../../db/stagedPhotos';
 import { saveRecord } from '../../db/syncedRecords';
 import { parsePlanContent, type PlanContent } from '../../domain/plan';
-import { refreshAccount } from '../../sync/accountJob';
+import { refreshAccount } from '../refreshAccount';
 import { getGenerationTracker, publishOutcome, type StoredPlan } from './tracker';
 
 /** After each of these codes the server holds no result for the key and has used no quota. */
