@@ -1,4 +1,4 @@
-import { createObservable } from '../src/services/observable';
+import { combineSubscriptions, createObservable } from '../src/services/observable';
 import type { ReminderService } from '../src/services/reminders';
 
 const tapCount = createObservable(0);
@@ -12,8 +12,10 @@ export function addSimulatedTaps(reminders: ReminderService): ReminderService {
   return {
     ...reminders,
     subscribeToTaps(listener) {
-      const subscriptions = [reminders.subscribeToTaps(listener), tapCount.subscribe(listener)];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      return combineSubscriptions([
+        reminders.subscribeToTaps(listener),
+        tapCount.subscribe(listener),
+      ]);
     },
   };
 }

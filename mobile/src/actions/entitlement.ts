@@ -1,6 +1,6 @@
 import type { AccountScope } from '../accountScope';
 import { getEntitlement, getExpiryCheckDelayMs, type Entitlement } from '../domain/subscription';
-import type { Unsubscribe } from '../services/observable';
+import { combineSubscriptions, type Unsubscribe } from '../services/observable';
 
 export function readEntitlement(scope: AccountScope): Entitlement | null {
   const { serverAccount } = scope.accountCache.get();
@@ -30,11 +30,13 @@ export function subscribeToEntitlement(scope: AccountScope, listener: () => void
   }
 
   scheduleExpiryCheck();
-  const subscriptions = [scope.accountCache, scope.purchase, lifecycle.isForeground].map((source) =>
-    source.subscribe(handleChange),
+  const unsubscribe = combineSubscriptions(
+    [scope.accountCache, scope.purchase, lifecycle.isForeground].map((source) =>
+      source.subscribe(handleChange),
+    ),
   );
   return () => {
     clearTimeout(timer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
   };
 }

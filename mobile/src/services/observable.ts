@@ -26,3 +26,7 @@ export function createObservable<Value>(initialValue: Value): WritableObservable
     },
   };
 }
+
+export function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -4,6 +4,7 @@ import type { AccountScope } from '../accountScope';
 import { requestSync } from '../actions/backup';
 import { refreshAccount } from '../actions/refreshAccount';
 import { ApiError } from '../api/apiError';
+import { combineSubscriptions } from '../services/observable';
 import type { BackgroundJob } from './scheduler';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
@@ -39,8 +40,10 @@ function listenUntilClosed(scope: AccountScope, accessToken: string): Promise<Co
         else finish(hasReceivedMessage ? 'dropped' : 'failed');
       },
     });
-    const subscriptions = [lifecycle.isForeground, network.isOnline].map((condition) =>
-      condition.subscribe(() => condition.get() || stop()),
+    const unsubscribe = combineSubscriptions(
+      [lifecycle.isForeground, network.isOnline].map((condition) =>
+        condition.subscribe(() => condition.get() || stop()),
+      ),
     );
     scope.signal.addEventListener('abort', stop);
 
@@ -50,7 +53,7 @@ function listenUntilClosed(scope: AccountScope, accessToken: string): Promise<Co
     }
 
     function finish(end: ConnectionEnd): void {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       scope.signal.removeEventListener('abort', stop);
       resolve(end);
     }

@@ -1,7 +1,7 @@
 import type { AccountScope } from '../accountScope';
 import { countPendingEntries, getLatestSequence } from '../db/outbox';
 import { updateSyncState } from '../db/syncState';
-import type { Unsubscribe } from '../services/observable';
+import { combineSubscriptions, type Unsubscribe } from '../services/observable';
 import { pullAllPages } from './pull';
 import { drainOutbox } from './push';
 import type { BackgroundJob } from './scheduler';
@@ -34,10 +34,9 @@ export const recordJob: BackgroundJob = {
   requiresServer: true,
   run: syncRecords,
   subscribe(scope, trigger) {
-    const subscriptions = [
+    return combineSubscriptions([
       subscribeToOutbox(scope, trigger),
       scope.syncRequests.subscribe(trigger),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   },
 };

@@ -6,6 +6,7 @@ import { filterElapsedToday, getReminderSlots } from '../domain/reminders';
 import { rankSuggestions } from '../domain/suggestion';
 import { composeReminder } from '../locales/composeReminder';
 import type { Reminder } from '../services/notifications';
+import { combineSubscriptions } from '../services/observable';
 import type { BackgroundJob } from './scheduler';
 
 async function buildReminders(
@@ -54,11 +55,10 @@ export const reminderJob: BackgroundJob = {
     ]);
   },
   subscribe({ accountCache, database, services }, trigger) {
-    const subscriptions = [
+    return combineSubscriptions([
       accountCache.subscribe(trigger),
       database.subscribeToMajorWrites(trigger),
       services.reminders.permission.subscribe(trigger),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   },
 };

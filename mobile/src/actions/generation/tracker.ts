@@ -1,5 +1,6 @@
 import type { AccountScope } from '../../accountScope';
 import { createObservable, type WritableObservable } from '../../services/observable';
+import { memoizeByScope } from '../memoizeByScope';
 
 export interface StoredPlan {
   planId: string;
@@ -25,18 +26,12 @@ interface GenerationTracker {
   deferralCount: WritableObservable<number>;
 }
 
-const trackers = new WeakMap<AccountScope, GenerationTracker>();
-
-export function getGenerationTracker(scope: AccountScope): GenerationTracker {
-  const tracker = trackers.get(scope) ?? {
-    inFlightIds: new Set(),
-    listeners: new Map(),
-    lateOutcome: createObservable<GenerationOutcome | null>(null),
-    deferralCount: createObservable(0),
-  };
-  trackers.set(scope, tracker);
-  return tracker;
-}
+export const getGenerationTracker = memoizeByScope<GenerationTracker>(() => ({
+  inFlightIds: new Set(),
+  listeners: new Map(),
+  lateOutcome: createObservable<GenerationOutcome | null>(null),
+  deferralCount: createObservable(0),
+}));
 
 export function publishOutcome(
   scope: AccountScope,

@@ -4,6 +4,7 @@ import type { AccountScope } from '../../accountScope';
 import { listReferencedFileIds } from '../../db/photos';
 import { getPhotoFileNames } from '../../domain/photo';
 import type { FileDirectory } from '../../services/fileDirectory';
+import { memoizeByScope } from '../memoizeByScope';
 
 interface DirectoryState {
   /** Keeps the cleanup from deleting a file whose row is about to be committed. */
@@ -12,13 +13,10 @@ interface DirectoryState {
   fileIds: string[] | null;
 }
 
-const directoryStates = new WeakMap<AccountScope, DirectoryState>();
-
-function getDirectoryState(scope: AccountScope): DirectoryState {
-  const state = directoryStates.get(scope) ?? { mutex: new Mutex(), fileIds: null };
-  directoryStates.set(scope, state);
-  return state;
-}
+const getDirectoryState = memoizeByScope<DirectoryState>(() => ({
+  mutex: new Mutex(),
+  fileIds: null,
+}));
 
 export function getPhotoDirectory({ services, accountId }: AccountScope): FileDirectory {
   return services.getFileDirectory('photos', accountId);
