@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 import { TextInput } from 'react-native';
 
-import { openAccount } from '../src/actions/accountScope';
+import { openAccount } from '../src/actions/accountLifecycle';
 import type { Account } from '../src/api/generated';
 import { loadSignedInAccount } from '../src/db/credentials';
 import { systemClock } from '../src/services/clock';

@@ -1,10 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { AccountScope } from '../accountScope';
+import type { ReportReason } from '../api/generated';
+import { sendPlanReport } from '../api/plans';
 import { getPlan, type Plan } from '../db/plans';
 import { assignStagedPhoto } from '../db/stagedPhotos';
 import { deleteRecord, saveRecord } from '../db/syncedRecords';
 import { parsePlanContent, type PlanContent } from '../domain/plan';
+import { applyStepEdit, type StepEdit } from '../domain/stepEdits';
+import { normalizeText } from '../domain/text';
 
 export type PlanInput = PlanContent & Pick<Plan, 'roomId' | 'origin'> & { isDraft?: boolean };
 export type PlanChanges = Partial<Pick<Plan, 'title' | 'steps' | 'isDraft' | 'recurrenceDays'>>;
@@ -46,4 +50,28 @@ export function updatePlan(
 /** The plan's sessions remain in its room's history. */
 export function deletePlan(scope: AccountScope, planId: string): Promise<void> {
   return scope.database.write((executor) => deleteRecord(executor, 'plan', planId));
+}
+
+/** Applies `edit` to the stored steps, so consecutive edits never overwrite each other. */
+export function editPlanSteps(scope: AccountScope, planId: string, edit: StepEdit): Promise<void> {
+  return scope.database.write(async (executor) => {
+    const plan = await getPlan(executor, planId);
+    const content = parsePlanContent({ ...plan, steps: applyStepEdit(plan.steps, edit) });
+    await saveRecord(executor, 'plan', { ...plan, ...content }, scope.services.clock.now());
+  });
+}
+
+export interface PlanReport {
+  reason: ReportReason;
+  comment: string;
+}
+
+export function reportPlan(scope: AccountScope, plan: Plan, report: PlanReport): Promise<void> {
+  return sendPlanReport(scope.api, {
+    title: plan.title,
+    steps: plan.steps.map(({ text, estMinutes }) => ({ text, estMinutes })),
+    text: plan.sourcePrompt,
+    reason: report.reason,
+    comment: normalizeText(report.comment),
+  });
 }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { AccountScope } from '../accountScope';
-import { eraseAccountData, openAccount, type AccountHandle } from '../actions/accountScope';
+import { eraseAccountData, openAccount, type AccountHandle } from '../actions/accountLifecycle';
 import { findInterruptedSessionId } from '../actions/sessionEvents';
 import { revokeRefreshToken } from '../api/auth';
 import { createApiClient } from '../api/client';

@@ -1,5 +1,7 @@
 import { updateAccountSettings, updatePreferences } from '../actions/settings';
+import { deleteAccount } from '../api/account';
 import { useAccountScope } from '../context/AccountProvider';
+import { useAuthController } from '../context/AuthProvider';
 import { useObservable } from '../context/useObservable';
 import { getCachedAccount } from '../db/accountCache';
 import type { Preferences } from '../db/preferences';
@@ -31,4 +33,15 @@ export function useUpdatePreferences(): (patch: Partial<Preferences>) => Promise
 
 export function useUpdateAccountSettings(): (patch: AccountPatch) => Promise<void> {
   return useAction(updateAccountSettings);
+}
+
+/** Erases the device's data only after the server has confirmed the deletion. */
+export function useDeleteAccount(): () => Promise<void> {
+  const { api, accountId } = useAccountScope();
+  const { eraseAccount } = useAuthController();
+
+  return async () => {
+    await deleteAccount(api);
+    await eraseAccount(accountId);
+  };
 }

@@ -3,12 +3,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   createPlan,
   deletePlan,
+  editPlanSteps,
+  reportPlan,
   updatePlan,
   type PlanChanges,
   type PlanInput,
+  type PlanReport,
 } from '../actions/plans';
-import { editPlanSteps } from '../actions/planSteps';
-import { reportPlan, type PlanReport } from '../actions/reportPlan';
 import { findPlan, listRoomPlans, type Plan, type PlanSummary } from '../db/plans';
 import type { StepEdit } from '../domain/stepEdits';
 import { useAction } from './useAction';

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { listCleanedDates } from '../db/cleanedDates';
+import { findLastCleanedDate, listCleanedDates } from '../db/cleanedDates';
 import {
   countCompletions,
   getSessionTotals,
@@ -9,7 +9,9 @@ import {
   type GalleryEntry,
   type SessionTotals,
 } from '../db/progress';
+import { getHouseState, type HouseState } from '../domain/houseState';
 import type { LocalDate } from '../domain/localDate';
+import { calculateStreak, type Streak } from '../domain/streak';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useToday } from './useToday';
@@ -32,4 +34,18 @@ export function useCompletionCounts(sessionId: string): UseQueryResult<Completio
 
 export function useGallery(): PagedQuery<GalleryEntry> {
   return usePagedQuery(['gallery'], listGalleryEntries);
+}
+
+export function useHouseState(): UseQueryResult<HouseState> {
+  const today = useToday();
+  return useDatabaseQuery(['houseState', today], async (executor) =>
+    getHouseState(await findLastCleanedDate(executor, today), today),
+  );
+}
+
+export function useStreak(): UseQueryResult<Streak> {
+  const today = useToday();
+  return useDatabaseQuery(['streak', today], async (executor) =>
+    calculateStreak(await listCleanedDates(executor), today),
+  );
 }

@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { createRoom, deleteRoom, updateRoom, type RoomInput } from '../actions/rooms';
+import { listRoomHistory, type HistoryEntry } from '../db/history';
 import { listRooms, type RoomSummary } from '../db/rooms';
 import { useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useToday } from './useToday';
 
 export function useRooms(): UseQueryResult<RoomSummary[]> {
@@ -21,4 +23,10 @@ export function useUpdateRoom(): (roomId: string, input: RoomInput) => Promise<v
 
 export function useDeleteRoom(): (roomId: string) => Promise<void> {
   return useAction(deleteRoom);
+}
+
+export function useRoomHistory(roomId: string): PagedQuery<HistoryEntry> {
+  return usePagedQuery(['roomHistory', roomId], (executor, limit) =>
+    listRoomHistory(executor, roomId, limit),
+  );
 }

@@ -7,3 +7,8 @@ declare module '*.mp4' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}

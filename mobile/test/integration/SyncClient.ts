@@ -2,7 +2,7 @@ import { AxiosError, type AxiosAdapter } from 'axios';
 import { and, eq } from 'drizzle-orm';
 
 import type { AccountScope } from '../../src/accountScope';
-import { openAccount } from '../../src/actions/accountScope';
+import { openAccount } from '../../src/actions/accountLifecycle';
 import { getApiErrorCode } from '../../src/api/apiError';
 import { createApiClient } from '../../src/api/client';
 import type { SignInResult } from '../../src/api/generated';

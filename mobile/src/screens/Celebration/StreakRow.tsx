@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Icon, ListRow } from '../../components/ui';
 import type { Streak } from '../../domain/streak';
-import { useStreak } from '../../hooks/useStreak';
+import { useStreak } from '../../hooks/progress';
 import { translate } from '../../locales';
 
 type StreakRowProps = { weekCount: number };

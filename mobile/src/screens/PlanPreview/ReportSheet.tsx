@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import type { PlanReport } from '../../actions/reportPlan';
+import type { PlanReport } from '../../actions/plans';
 import { ChipGroup, ErrorText, Text, TextField, useToast } from '../../components/ui';
 import type { Plan } from '../../db/plans';
 import { LIMITS } from '../../domain/limits';

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScreenHeader, SectionHeader, useBottomInset } from '../../components/ui';
-import { useCleanedDates, useGallery, useSessionTotals } from '../../hooks/progress';
-import { useStreak } from '../../hooks/useStreak';
+import { useCleanedDates, useGallery, useSessionTotals, useStreak } from '../../hooks/progress';
 import { useToday } from '../../hooks/useToday';
 import { translate } from '../../locales';
 import type { StackScreenProps } from '../../navigation/routes';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, ErrorText, ListRow, Notice, Sheet, Text, useToast } from '../../components/ui';
 import { getErrorMessage } from '../../errorMessage';
-import { useDeleteAccount } from '../../hooks/useDeleteAccount';
+import { useDeleteAccount } from '../../hooks/account';
 import { useSheetState } from '../../hooks/useSheetState';
 import { useSubmission } from '../../hooks/useSubmission';
 import { translate } from '../../locales';
