@@ -5,8 +5,8 @@ import type { PlanCandidate } from '../../domain/planCandidates';
 import { translate } from '../../locales';
 import { joinFacts } from '../../locales/format';
 import { useSessionLauncher } from '../session/SessionLauncherProvider';
+import { StartButton } from '../StartButton';
 import { ListRow } from '../ui';
-import { StartButton } from './StartButton';
 
 type CandidateRowProps = {
   candidate: PlanCandidate;

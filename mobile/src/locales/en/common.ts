@@ -13,6 +13,7 @@ export const common = {
   moreOptions: 'More options',
   save: 'Save',
   start: 'Start',
+  startPlan: 'Start %{title}',
   tryAgain: 'Try again',
   minutes: '%{count} min',
   steps: { one: '1 step', other: '%{count} steps' },

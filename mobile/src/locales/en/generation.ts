@@ -7,7 +7,6 @@ export const generation = {
   addRoom: 'Add a room',
   roomRequired: 'Pick a room for this chore.',
   savedPlans: 'Or start right away',
-  startPlan: 'Start %{title}',
   writeManually: 'Write the steps myself',
   submit: 'Make my plan',
   consent: 'By tapping, you agree to send this chore and the room’s name to an AI model.',

@@ -12,7 +12,6 @@ export const roomDetail = {
   onlyDrafts: 'Start or save a draft and it moves up here.',
   newChore: 'New chore',
   timesUsed: { one: 'done once', other: 'done %{count} times' },
-  startPlan: 'Start %{title}',
   planOptions: 'Options for %{title}',
   editPlan: 'Edit',
   regeneratePlan: 'Regenerate steps',

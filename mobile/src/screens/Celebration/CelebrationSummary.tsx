@@ -5,11 +5,11 @@ import { ROOM_ASPECT_RATIO } from '../../components/dollhouse/artStyles';
 import { NewLetterRow } from '../../components/letters/NewLetterRow';
 import { PhotoComparison } from '../../components/photos/PhotoComparison';
 import { QueryFallback } from '../../components/QueryFallback';
+import { RoomComparison } from '../../components/session/RoomComparison';
 import type { Session } from '../../db/sessions';
 import { useCompletionCounts } from '../../hooks/progress';
 import { sizes, spacing } from '../../theme';
 import { CelebrationHeader } from './CelebrationHeader';
-import { RoomComparison } from './RoomComparison';
 import { StreakRow } from './StreakRow';
 
 type CelebrationSummaryProps = { session: Session };

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { CompanionMessage } from '../../components/companion';
-import { StartButton } from '../../components/starterPlans/StartButton';
+import { StartButton } from '../../components/StartButton';
 import { Button, Notice, Sheet, TextField } from '../../components/ui';
 import type { CheckIn } from '../../db/checkIns';
 import { rankSuggestions, type RankingInput } from '../../domain/suggestion';

@@ -23,8 +23,11 @@ export function RemainderOfferRow({ session }: RemainderOfferRowProps): ReactEle
       subtitle={translate('home.remainderPrompt', { count })}
       trailing={
         <RowActions
-          startLabel={translate('home.remainderStart', { title: session.planTitle })}
-          onStart={() => launchSession({ type: 'remainder', sessionId: session.id })}
+          start={{
+            planTitle: session.planTitle,
+            accessibilityLabel: translate('home.remainderStart', { title: session.planTitle }),
+            onPress: () => launchSession({ type: 'remainder', sessionId: session.id }),
+          }}
           secondaryAction={{
             icon: 'close',
             label: translate('home.remainderDismiss'),

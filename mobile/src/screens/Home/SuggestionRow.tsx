@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { StartButton } from '../../components/starterPlans/StartButton';
+import { StartButton } from '../../components/StartButton';
 import { ListRow, RowIcon } from '../../components/ui';
 import { rankSuggestions, type RankingInput } from '../../domain/suggestion';
 import { translate } from '../../locales';

@@ -41,8 +41,7 @@ export function PlanRow({ plan }: PlanRowProps): ReactElement {
         onPress={openPlan}
         trailing={
           <RowActions
-            startLabel={translate('roomDetail.startPlan', { title })}
-            onStart={() => launchSession({ type: 'plan', planId })}
+            start={{ planTitle: title, onPress: () => launchSession({ type: 'plan', planId }) }}
             secondaryAction={{
               icon: 'ellipsis-vertical',
               label: translate('roomDetail.planOptions', { title }),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoComparison } from '../../components/photos/PhotoComparison';
+import { RoomComparison } from '../../components/session/RoomComparison';
 import { SessionLoader } from '../../components/session/SessionLoader';
 import { ShareButton } from '../../components/sharing/ShareButton';
 import { Icon, ListRow, Screen, ScreenHeader, SectionHeader, Text } from '../../components/ui';
@@ -12,7 +13,6 @@ import { translate } from '../../locales';
 import { formatPastDay, joinFacts } from '../../locales/format';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { RoomComparison } from '../Celebration/RoomComparison';
 import { PhotoRows } from './PhotoRows';
 
 export function SessionDetailScreen({

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BeforeAfterSlider, getRoomImageSource, RoomImage } from '../../components/dollhouse';
 import type { Session } from '../../db/sessions';
 import { useRooms } from '../../hooks/rooms';
 import { translate } from '../../locales';
 import { radii } from '../../theme';
+import { BeforeAfterSlider, getRoomImageSource, RoomImage } from '../dollhouse';
 
 type RoomComparisonProps = { session: Session };
 
