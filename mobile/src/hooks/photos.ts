@@ -22,6 +22,12 @@ export function useSessionPhotos(sessionId: string): UseQueryResult<SessionPhoto
   );
 }
 
+/** Ignores placeholder data, which in a recycled list row belongs to another session. */
+export function useRowPhotos(sessionId: string): SessionPhotos {
+  const { data, isPlaceholderData } = useSessionPhotos(sessionId);
+  return (isPlaceholderData ? undefined : data) ?? {};
+}
+
 export function useStagedPhoto(roomId: string): UseQueryResult<StagedPhoto | null> {
   return useDatabaseQuery(['stagedPhoto', roomId], (executor) => findStagedPhoto(executor, roomId));
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSessionPhotos } from '../../hooks/photos';
+import { useRowPhotos } from '../../hooks/photos';
 import { translate } from '../../locales';
 import { joinFacts } from '../../locales/format';
 import { sizes, spacing } from '../../theme';
@@ -16,9 +16,7 @@ export function SessionThumbnails({
   title,
   onPress,
 }: SessionThumbnailsProps): ReactElement {
-  const { data, isPlaceholderData } = useSessionPhotos(sessionId);
-  // In a recycled row, placeholder data belongs to another session.
-  const { before, after } = (isPlaceholderData ? undefined : data) ?? {};
+  const { before, after } = useRowPhotos(sessionId);
   if (!before && !after) {
     return <Icon name="chevron-forward" size={sizes.iconSmall} tone="secondary" />;
   }

@@ -6,7 +6,7 @@ import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { Text, Touchable } from '../../components/ui';
 import type { GalleryEntry } from '../../db/progress';
 import type { LocalDate } from '../../domain/localDate';
-import { useSessionPhotos } from '../../hooks/photos';
+import { useRowPhotos } from '../../hooks/photos';
 import { translate } from '../../locales';
 import { formatPastDay, joinFacts } from '../../locales/format';
 import { radii, spacing } from '../../theme';
@@ -16,9 +16,7 @@ type GalleryTileProps = { entry: GalleryEntry; today: LocalDate; onPress: () => 
 export const TILE_PADDING = spacing.sm / 2;
 
 export function GalleryTile({ entry, today, onPress }: GalleryTileProps): ReactElement {
-  const { data, isPlaceholderData } = useSessionPhotos(entry.id);
-  // In a recycled tile, placeholder data belongs to another session.
-  const { before, after } = (isPlaceholderData ? undefined : data) ?? {};
+  const { before, after } = useRowPhotos(entry.id);
   const day = formatPastDay(entry.completedOn, today);
 
   return (
