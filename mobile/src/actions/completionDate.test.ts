@@ -34,7 +34,7 @@ it('keeps streak and house after travelling from London to the previous day', as
   expect(getHouseState('2027-01-11', today)).toBe(1);
 });
 
-it('reads past a completion dated by a wrong clock', async () => {
+it('ignores a completion dated by a wrong clock', async () => {
   const { scope } = await createSignedInDevice();
   const planId = await createPlanFixture(scope);
   await completeSessionFixture(scope, planId, '2027-01-05T10:00');

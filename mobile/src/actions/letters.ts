@@ -16,7 +16,7 @@ import { toLocalDate, type LocalDate } from '../domain/localDate';
 import { countCompletedSteps } from '../domain/session';
 import { composeLetter } from '../locales/composeLetter';
 
-/** The home just before a session was completed on `today`. */
+/** The state just before a session was completed on `today`. */
 interface PriorState {
   today: LocalDate;
   cleanedDates: LocalDate[];

@@ -31,7 +31,7 @@ export function createAuthenticatedClient({
     return current;
   }
 
-  /** Leaves newer credentials alone, so that a late reply cannot end a later sign-in. */
+  /** Never replaces newer credentials, so that a late reply cannot end a later sign-in. */
   function replaceCredentials(previous: Credentials, next: Credentials | null): Promise<void> {
     return credentials.update((current) => (current === previous ? next : current));
   }

@@ -22,7 +22,7 @@ const IS_UPLOADABLE = and(
 
 /** Removals have no attempt limit, because no screen could offer their Retry. */
 const HAS_FAILED = sql`(${pendingUploads.fileId} is not null
-  and ${pendingUploads.attempts} >= ${MAX_UPLOAD_ATTEMPTS})`;
+  and ${pendingUploads.attemptCount} >= ${MAX_UPLOAD_ATTEMPTS})`;
 
 function matchAddress(
   table: typeof photos | typeof pendingUploads,
@@ -36,7 +36,7 @@ export async function findSessionPhotos(
   sessionId: string,
 ): Promise<SessionPhotos> {
   const rows = await executor
-    .select({ photo: photos, attempts: pendingUploads.attempts })
+    .select({ photo: photos, attemptCount: pendingUploads.attemptCount })
     .from(photos)
     .leftJoin(
       pendingUploads,
@@ -44,9 +44,9 @@ export async function findSessionPhotos(
     )
     .where(eq(photos.sessionId, sessionId));
   return Object.fromEntries(
-    rows.map(({ photo, attempts }) => [
+    rows.map(({ photo, attemptCount }) => [
       photo.slot,
-      { ...photo, hasUploadFailed: (attempts ?? 0) >= MAX_UPLOAD_ATTEMPTS },
+      { ...photo, hasUploadFailed: (attemptCount ?? 0) >= MAX_UPLOAD_ATTEMPTS },
     ]),
   );
 }
@@ -78,7 +78,7 @@ export async function discardPhoto(executor: Executor, address: PhotoAddress): P
   await executor.delete(pendingUploads).where(matchAddress(pendingUploads, address));
 }
 
-/** Spares the session whose remaining steps are on offer: its successor inherits the photo. */
+/** Excludes the session whose remaining steps are on offer: its successor inherits the photo. */
 export async function discardAbandonedPhotos(executor: Executor): Promise<void> {
   const addresses = await executor
     .select({ sessionId: pendingUploads.sessionId, slot: pendingUploads.slot })
@@ -148,7 +148,7 @@ export async function finishUpload(
 export async function recordFailedAttempt(
   executor: Executor,
   uploadId: number,
-  attempt: Pick<PendingUpload, 'attempts' | 'lastAttemptAt'>,
+  attempt: Pick<PendingUpload, 'attemptCount' | 'lastAttemptAt'>,
 ): Promise<void> {
   await executor.update(pendingUploads).set(attempt).where(eq(pendingUploads.id, uploadId));
 }
@@ -157,6 +157,6 @@ export async function recordFailedAttempt(
 export async function resetFailedUploads(executor: Executor): Promise<void> {
   await executor
     .update(pendingUploads)
-    .set({ attempts: 0, lastAttemptAt: null })
-    .where(gte(pendingUploads.attempts, MAX_UPLOAD_ATTEMPTS));
+    .set({ attemptCount: 0, lastAttemptAt: null })
+    .where(gte(pendingUploads.attemptCount, MAX_UPLOAD_ATTEMPTS));
 }

@@ -9,18 +9,18 @@ export type Plan = typeof plans.$inferSelect;
 
 export interface PlanSummary extends Plan {
   /** Completed sessions of this plan. */
-  timesUsed: number;
+  completionCount: number;
 }
 
 /** Returns a room's saved plans and drafts, newest first. */
 export function listRoomPlans(executor: Executor, roomId: string): Promise<PlanSummary[]> {
-  const timesUsed = executor
+  const completionCount = executor
     .select({ value: count() })
     .from(sessions)
     .where(and(eq(sessions.planId, plans.id), isNotNull(sessions.completedOn)));
 
   return executor
-    .select({ ...getTableColumns(plans), timesUsed: sql<number>`${timesUsed}` })
+    .select({ ...getTableColumns(plans), completionCount: sql<number>`${completionCount}` })
     .from(plans)
     .where(eq(plans.roomId, roomId))
     .orderBy(desc(plans.createdAt));

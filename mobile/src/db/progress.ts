@@ -14,7 +14,7 @@ export interface SessionTotals {
 
 export interface CompletionCounts {
   totalCount: number;
-  weekCount: number;
+  currentWeekCount: number;
 }
 
 export interface GalleryEntry extends Pick<Session, 'id' | 'planTitle'> {
@@ -39,11 +39,11 @@ export async function countCompletions(
 ): Promise<CompletionCounts> {
   const isThisWeek = gte(sessions.completedOn, getWeekStartDate(today));
   const counts = await executor
-    .select({ totalCount: count(), weekCount: sql<number>`total(${isThisWeek})` })
+    .select({ totalCount: count(), currentWeekCount: sql<number>`total(${isThisWeek})` })
     .from(sessions)
     .where(isNotNull(sessions.completedOn))
     .get();
-  return counts ?? { totalCount: 0, weekCount: 0 };
+  return counts ?? { totalCount: 0, currentWeekCount: 0 };
 }
 
 /** Returns the latest `limit` completed sessions that have a photo, newest first. */

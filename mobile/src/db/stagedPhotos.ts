@@ -74,7 +74,7 @@ export async function inheritBeforePhoto(
   if (before) await setPhoto(executor, { sessionId, slot: 'before' }, before.fileId, now);
 }
 
-/** Spares rooms with an unresolved generation, whose draft will take the photo. */
+/** Excludes rooms with an unresolved generation, whose draft will take the photo. */
 export async function deleteExpiredStagedPhotos(executor: Executor, now: number): Promise<void> {
   const generatingRoomIds = executor
     .select({ roomId: generationRequests.roomId })

@@ -27,7 +27,7 @@ export interface EarnedLetter {
   weekCount?: (typeof STREAK_MILESTONES)[number];
 }
 
-/** The home as it was just before a session in `room` was completed. */
+/** The state just before a session in `room` was completed. */
 export interface CompletionContext {
   today: LocalDate;
   cleanedDates: LocalDate[];

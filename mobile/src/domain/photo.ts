@@ -37,9 +37,9 @@ export function getPhotoFileNames(fileId: string): string[] {
 
 /** Returns 0 if the next attempt is due, which includes a clock set back past the last attempt. */
 export function getUploadDelayMs(
-  { attempts, lastAttemptAt }: { attempts: number; lastAttemptAt: number | null },
+  { attemptCount, lastAttemptAt }: { attemptCount: number; lastAttemptAt: number | null },
   now: number,
 ): number {
   if (lastAttemptAt === null || now < lastAttemptAt) return 0;
-  return Math.max(0, lastAttemptAt + (RETRY_DELAYS_MS[attempts] ?? MAX_RETRY_DELAY_MS) - now);
+  return Math.max(0, lastAttemptAt + (RETRY_DELAYS_MS[attemptCount] ?? MAX_RETRY_DELAY_MS) - now);
 }

@@ -4,7 +4,7 @@ import type { PhotoSlot } from './photo';
 /** One picture of the share image: a photo, or the room's art at `state`. */
 export type SharePanel = { slot: PhotoSlot } & ({ uri: string } | { state: HouseState });
 
-/** A before photo without an after photo is never shared, because it shows only the mess. */
+/** A before photo without an after photo is never shared, because it shows only the uncleaned room. */
 export function selectSharePanels(
   photoUris: Record<PhotoSlot, string | null>,
   initialRoomState: HouseState,

@@ -44,7 +44,7 @@ export function getRefusal(purchase: Purchase | null): Refusal | null {
 
 export interface Entitlement {
   expiresAt: number;
-  /** True while only the store vouches for Pro, so the server still refuses Pro features. */
+  /** True while only the store has confirmed Pro, so the server still refuses Pro features. */
   isProvisional: boolean;
   /** Null if the subscription was bought on another device. */
   willRenew: boolean | null;

@@ -170,7 +170,7 @@ it.each([
   expect(getFirstSuggestion({ lastCleanedOn, plans })).toMatchObject({ totalMinutes });
 });
 
-it('never leads with a starter plan that the home may have no use for', () => {
+it('never ranks a situational starter plan first', () => {
   const rooms = [createCandidateRoom('bathroom')];
 
   const titles = DATES.map((today) => getFirstSuggestion({ rooms, today }).title);

@@ -26,7 +26,7 @@ const WEIGHTS = {
   durationMismatch: -9,
   recentCompletion: -60,
   completionToday: -1000,
-  /** Exceeds `recurrence` plus `ownPlan`, so a plan that was just quit or skipped makes way for another. */
+  /** Exceeds `recurrence` plus `ownPlan`, so a plan that was just quit or skipped ranks below the others. */
   recentAbandonment: -150,
 };
 

@@ -8,7 +8,7 @@ it('gives seven consecutive sessions different titles', () => {
   expect(new Set(titles).size).toBe(7);
 });
 
-it('greets the first session after a long absence', () => {
+it('uses the return title for the first session after a long absence', () => {
   expect(composeCelebrationTitle({ outcomes: ['done'], initialHouseState: 5 }, 4)).toBe(
     'And you’re back',
   );

@@ -10,7 +10,7 @@ import { hasErrorCode } from './errorCode';
 export type PhotoSource = 'camera' | 'library';
 
 /** `uri` is a copy in the app's cache directory, never the library's own file. */
-export type PickerResult = { status: 'picked'; uri: string } | { status: 'canceled' | 'denied' };
+export type PickerResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
 
 export interface PhotoPicker {
   pickPhoto: (source: PhotoSource) => Promise<PickerResult>;
@@ -27,7 +27,7 @@ export const expoPhotoPicker: PhotoPicker = {
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     try {
       const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-      return asset ? { status: 'picked', uri: asset.uri } : { status: 'canceled' };
+      return asset ? { status: 'picked', uri: asset.uri } : { status: 'cancelled' };
     } catch (error) {
       // Below Android 10, launching the camera also asks for WRITE_EXTERNAL_STORAGE.
       if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return { status: 'denied' };

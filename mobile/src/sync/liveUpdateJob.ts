@@ -8,7 +8,7 @@ import { combineSubscriptions } from '../services/observable';
 import type { BackgroundJob } from './scheduler';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
-/** The delay is random, so that a server restart does not bring every device back at once. */
+/** The delay is random, so that a server restart does not reconnect every device at once. */
 const MAX_RECONNECT_DELAY_MS = 3_000;
 
 const messageSchema = v.pipe(v.string(), v.parseJson(), v.object({ type: v.string() }));

@@ -40,7 +40,7 @@ async function createQueuedUpload() {
   };
 }
 
-it('holds a photo back while its session is open', async () => {
+it('defers an upload while its session is open', async () => {
   const { scope, planId, server } = await createHistoryDevice();
   const sessionId = await startSessionFixture(scope, planId);
   await pickPhoto(scope, { sessionId, slot: 'before' }, 'camera');

@@ -52,8 +52,8 @@ async function attemptUpload(scope: AccountScope, upload: PendingUpload): Promis
   } catch (error) {
     const code = getApiErrorCode(error);
     if (CONNECTION_CODES.has(code) || !services.network.isOnline.get()) throw error;
-    const attempts = REFUSAL_CODES.has(code) ? MAX_UPLOAD_ATTEMPTS : upload.attempts + 1;
-    const attempt = { attempts, lastAttemptAt: services.clock.now() };
+    const attemptCount = REFUSAL_CODES.has(code) ? MAX_UPLOAD_ATTEMPTS : upload.attemptCount + 1;
+    const attempt = { attemptCount, lastAttemptAt: services.clock.now() };
     await database.write((executor) =>
       code === 'room_deleted'
         ? discardPhoto(executor, upload)

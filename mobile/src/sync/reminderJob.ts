@@ -36,7 +36,7 @@ function saveReminderTimestamps(scope: AccountScope, reminderTimestamps: number[
   );
 }
 
-/** Keeps the phone's notifications in line with the reminder time and the cleaned dates. */
+/** Keeps the phone's notifications consistent with the reminder time and the cleaned dates. */
 export const reminderJob: BackgroundJob = {
   requiresServer: false,
   async run(scope) {

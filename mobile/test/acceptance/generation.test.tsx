@@ -38,6 +38,6 @@ it('check 10: regenerating keeps the title and history, and replaces the steps',
     await screen.findByRole('button', { name: /^Step 2, Spray the stovetop/ }),
   ).toBeOnTheScreen();
   expect(await listPlans()).toMatchObject([
-    { id: planId, title: 'Counter reset', timesUsed: 2, steps: GENERATED_PLAN.steps },
+    { id: planId, title: 'Counter reset', completionCount: 2, steps: GENERATED_PLAN.steps },
   ]);
 });

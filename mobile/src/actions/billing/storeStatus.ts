@@ -13,7 +13,7 @@ export function refreshStoreStatus(scope: AccountScope, billing: BillingService)
     const isPending = purchase?.confirmation === 'pending';
 
     if (subscription === null) {
-      // The user may only have signed out of the store, so the server judges a pending receipt.
+      // The user may only have signed out of the store, so the server verifies a pending receipt.
       if (!isPending) await scope.purchase.update(() => null);
     } else if (
       // A Google Play receipt stays the same across renewals.

@@ -71,7 +71,7 @@ export class Narrator {
     if (!signal.aborted) this.listener.onSpeakingChange(false);
   }
 
-  /** Stays pending if `stop` cuts the clip, which ends the narration there. */
+  /** Stays pending if `stop` interrupts the clip, which ends the narration there. */
   private playClip(uri: string, focus: AudioFocus): Promise<PlaybackEvent> {
     this.listener.onSpeakingChange(true);
     return new Promise((resolve) => {

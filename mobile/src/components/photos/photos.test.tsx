@@ -266,7 +266,7 @@ describe('a photo from another device', () => {
     expect(await screen.findByRole('img', { name: 'After photo' })).toBeOnTheScreen();
   });
 
-  it('says so when the server has lost it', async () => {
+  it('is reported as missing when the server has no copy', async () => {
     const { server } = await renderRemotePhoto();
     server.setHandler(DOWNLOAD_ROUTE, () => createErrorReply(404, 'not_found'));
 

@@ -46,7 +46,7 @@ export const pendingUploads = sqliteTable(
     slot: text('slot').$type<PhotoSlot>().notNull(),
     /** Null for a removal. */
     fileId: text('file_id'),
-    attempts: integer('attempts').notNull().default(0),
+    attemptCount: integer('attempts').notNull().default(0),
     lastAttemptAt: integer('last_attempt_at'),
   },
   (table) => [uniqueIndex('pending_uploads_slot').on(table.sessionId, table.slot)],

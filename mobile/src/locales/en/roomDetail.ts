@@ -11,7 +11,7 @@ export const roomDetail = {
   noPlans: 'Tell me what needs cleaning here and I’ll make a plan you can use again.',
   onlyDrafts: 'Start or save a draft and it moves up here.',
   newChore: 'New chore',
-  timesUsed: { one: 'done once', other: 'done %{count} times' },
+  completionCount: { one: 'done once', other: 'done %{count} times' },
   planOptions: 'Options for %{title}',
   editPlan: 'Edit',
   regeneratePlan: 'Regenerate steps',

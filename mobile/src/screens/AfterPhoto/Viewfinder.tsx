@@ -11,7 +11,7 @@ const CORNER_PATH =
   'M24 68V40a16 16 0 0 1 16-16h28M332 24h28a16 16 0 0 1 16 16v28' +
   'M376 232v28a16 16 0 0 1-16 16h-28M68 276H40a16 16 0 0 1-16-16v-28';
 
-/** The companion posing in a camera's frame. */
+/** The placeholder for a session without photos. */
 export function Viewfinder(): ReactElement {
   const { colors } = useTheme();
 

@@ -16,7 +16,7 @@ type SignInLayoutProps = {
   children: ReactNode;
 };
 
-/** Tuft stands beside the title, which keeps the field above the keyboard on a small phone. */
+/** The companion is beside the title, which keeps the field above a small phone's keyboard. */
 export function SignInLayout({
   title,
   message,

@@ -31,7 +31,7 @@ export function CelebrationSummary({ session }: CelebrationSummaryProps): ReactE
         </View>
       </View>
       <View>
-        <StreakRow weekCount={counts.data.weekCount} />
+        <StreakRow currentWeekCount={counts.data.currentWeekCount} />
         <NewLetterRow sessionId={session.id} />
       </View>
     </>

@@ -5,7 +5,7 @@ import type { Streak } from '../../domain/streak';
 import { useStreak } from '../../hooks/progress';
 import { translate } from '../../locales';
 
-type StreakRowProps = { weekCount: number };
+type StreakRowProps = { currentWeekCount: number };
 
 function formatBest({ current, best }: Streak): string | undefined {
   if (best === 1) return undefined;
@@ -14,7 +14,7 @@ function formatBest({ current, best }: Streak): string | undefined {
     : translate('celebration.best', { count: best });
 }
 
-export function StreakRow({ weekCount }: StreakRowProps): ReactElement | null {
+export function StreakRow({ currentWeekCount }: StreakRowProps): ReactElement | null {
   const { data: streak } = useStreak();
   if (!streak?.isActive) return null;
 
@@ -23,7 +23,9 @@ export function StreakRow({ weekCount }: StreakRowProps): ReactElement | null {
       leading={<Icon name="sparkles" tone="highlight" />}
       title={translate('celebration.streak', { count: streak.current })}
       subtitle={
-        weekCount > 1 ? translate('celebration.weekCount', { count: weekCount }) : undefined
+        currentWeekCount > 1
+          ? translate('celebration.weekCount', { count: currentWeekCount })
+          : undefined
       }
       value={formatBest(streak)}
     />

@@ -21,7 +21,7 @@ async function regenerateWithLateResult() {
   return context;
 }
 
-it('gives way to the plan when a late result arrives, so no second press uses quota', async () => {
+it('opens the plan when a late result arrives, so no second press uses quota', async () => {
   const { server } = await regenerateWithLateResult();
 
   expect(screen.queryByRole('button', { name: 'Regenerate steps' })).toBeNull();

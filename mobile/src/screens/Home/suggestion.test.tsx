@@ -49,7 +49,7 @@ it('replaces the suggestion on Something else', async () => {
   expect(await screen.findByText('Kitchen, 2 min, starter plan')).toBeOnTheScreen();
 });
 
-it('offers a two-minute chore after a month away', async () => {
+it('offers a two-minute chore after a month of inactivity', async () => {
   const { device, scope } = await createSignedInDevice();
   await completeSessionFixture(scope, await createPlanFixture(scope), '2026-12-10T10:00');
 
@@ -58,7 +58,7 @@ it('offers a two-minute chore after a month away', async () => {
   expect(await screen.findByText('Kitchen, 2 min')).toBeOnTheScreen();
 });
 
-it('says why on Home', async () => {
+it('shows the reason for the suggestion on Home', async () => {
   const { device, scope } = await createSignedInDevice();
   await createRoomFixture(scope);
 

@@ -15,7 +15,7 @@ import { formatStepSummary, joinFacts } from '../../locales/format';
 type PlanRowProps = { plan: PlanSummary };
 
 export function PlanRow({ plan }: PlanRowProps): ReactElement {
-  const { id: planId, title, steps, timesUsed, recurrenceDays } = plan;
+  const { id: planId, title, steps, completionCount, recurrenceDays } = plan;
   const navigation = useNavigation();
   const { launchSession } = useSessionLauncher();
   const deletePlan = useDeletePlan();
@@ -32,7 +32,9 @@ export function PlanRow({ plan }: PlanRowProps): ReactElement {
         title={title}
         subtitle={joinFacts(
           formatStepSummary(steps),
-          timesUsed > 0 ? translate('roomDetail.timesUsed', { count: timesUsed }) : null,
+          completionCount > 0
+            ? translate('roomDetail.completionCount', { count: completionCount })
+            : null,
           isRecurrenceDays(recurrenceDays)
             ? translate(`recurrence.inlineLabels.${recurrenceDays}`)
             : null,

@@ -167,7 +167,7 @@ describe('interruptions', () => {
     expect(await readSession()).toMatchObject({ state: 'abandoned', completedOn: null });
   });
 
-  it('is kind when every step is skipped', async () => {
+  it('shows the skipped ending when every step is skipped', async () => {
     await renderSession({ steps: createStepFixtures(1) });
 
     await pressSessionButton('Skip');
