@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { VALID_CODE } from './fakes/FakeServer';
-import { fillField, openTab, pressButton } from './renderApp';
+import { fillField, openTab, pressButton } from './interactions';
+import { renderApp } from './renderApp';
+import { createSignedInDevice, type TestDeviceOptions } from './TestDevice';
 
 /** Goes from Welcome to the code field. */
 export async function requestSignInCode(email = 'sam@example.com') {
@@ -22,4 +24,11 @@ export async function signOutFromSettings() {
   await pressButton('Sign out');
   await pressButton(/^(Yes, sign out|Sign out anyway)$/);
   await screen.findByRole('button', { name: 'Continue with email' });
+}
+
+export async function renderSettings(options?: TestDeviceOptions) {
+  const { device, server } = await createSignedInDevice(options);
+  const app = await renderApp(device);
+  await openTab('Settings');
+  return { app, device, server };
 }

@@ -1,7 +1,7 @@
 import { listRoomPlans } from '../src/db/plans';
 import { createRoomFixture } from './factories';
 import { FakePlanEndpoint } from './fakes/FakePlanEndpoint';
-import { fillField, pressButton } from './renderApp';
+import { fillField, pressButton } from './interactions';
 import { createSignedInDevice, type TestDeviceOptions } from './TestDevice';
 
 /** A signed-in device with a Kitchen, and a server that generates plans. */

@@ -1,7 +1,7 @@
 import { countPendingUploads, findSessionPhotos } from '../src/db/photos';
 import { completeSessionFixture, createPlanFixture, createRoomFixture } from './factories';
 import { FakePhotoEndpoint } from './fakes/FakePhotoEndpoint';
-import { openTab, pressButton } from './renderApp';
+import { openTab, pressButton } from './interactions';
 import { createSignedInDevice } from './TestDevice';
 
 export const CAMERA_PHOTO = 'camera://photo@1600';

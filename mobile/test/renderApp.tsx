@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { App } from '../src/App';
@@ -50,21 +50,4 @@ export async function renderApp(device: TestDevice) {
     },
     setOnline: (isOnline: boolean) => act(async () => device.isOnline.set(isOnline)),
   };
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function openTab(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${name}`) }));
-}
-
-/** Replaces the text of the field that has `label`. */
-export async function fillField(label: string | RegExp, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
-export async function selectOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -4,7 +4,7 @@ import type { AccountScope } from '../src/accountScope';
 import type { PlanInput } from '../src/actions/plans';
 import { applySessionEvent } from '../src/actions/sessionEvents';
 import { createPlanFixture, startSessionFixture } from './factories';
-import { pressButton } from './renderApp';
+import { pressButton } from './interactions';
 
 /** Starts a session of a new plan, and marks its first `doneCount` steps done. */
 export async function createOpenSessionFixture(

@@ -1,12 +1,7 @@
+import { listCheckIns } from '../../test/checkIns';
 import { createSignedInDevice } from '../../test/TestDevice';
 import { setTimeZone } from '../../test/timeZone';
-import type { AccountScope } from '../accountScope';
-import { checkIns } from '../db/schema/checkIns';
 import { saveCheckIn } from './checkIns';
-
-function listCheckIns(scope: AccountScope) {
-  return scope.database.read((executor) => executor.select().from(checkIns));
-}
 
 it('stores one check-in for both 01:30s of 2026-11-01 in New York', async () => {
   setTimeZone('America/New_York');

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import type { AccountScope } from '../../src/accountScope';
 import { saveCheckIn } from '../../src/actions/checkIns';
-import { checkIns } from '../../src/db/schema/checkIns';
 import { getErrorMessage } from '../../src/errorMessage';
+import { listCheckIns } from '../checkIns';
 import { createPlanFixture, createStepFixtures } from '../factories';
-import { fillField, pressButton, renderApp, selectOption } from '../renderApp';
+import { fillField, pressButton, selectOption } from '../interactions';
+import { renderApp } from '../renderApp';
 import { createSignedInDevice } from '../TestDevice';
-
-function listCheckIns(scope: AccountScope) {
-  return scope.database.read((executor) => executor.select().from(checkIns));
-}
 
 async function openEmptyCheckIn() {
   const { device, scope } = await createSignedInDevice();

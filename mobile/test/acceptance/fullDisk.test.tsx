@@ -6,7 +6,8 @@ import { findOpenSession } from '../../src/db/sessions';
 import { generationJob } from '../../src/sync/generationJob';
 import { createPlanFixture, createStepFixtures } from '../factories';
 import { createGenerationDevice, describeChore, openSavedPlan } from '../generation';
-import { fillField, openTab, pressButton, renderApp } from '../renderApp';
+import { fillField, openTab, pressButton } from '../interactions';
+import { renderApp } from '../renderApp';
 import { createOpenSessionFixture, pressSessionButton } from '../session';
 import { createSignedInDevice } from '../TestDevice';
 

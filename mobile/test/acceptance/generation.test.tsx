@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { completeSessionFixture, createPlanFixture } from '../factories';
 import { GENERATE_ROUTE, GENERATED_PLAN } from '../fakes/FakePlanEndpoint';
 import { createGenerationDevice, describeChore, openSavedPlan } from '../generation';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton } from '../interactions';
+import { renderApp } from '../renderApp';
 
 it('check 2: a free user receives an AI plan, and the counter shows 1 of 3', async () => {
   const { device, server } = await createGenerationDevice();

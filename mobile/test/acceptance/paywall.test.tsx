@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { acceptReceipts } from '../billing';
 import { createPlanFixture } from '../factories';
 import { createGenerationDevice, describeChore, openSavedPlan } from '../generation';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton } from '../interactions';
+import { renderApp } from '../renderApp';
 import type { TestDeviceOptions } from '../TestDevice';
 
 const AT_LIMIT = { account: { aiPlansUsedThisMonth: 3 } };

@@ -7,6 +7,7 @@ import { findSession } from '../../src/db/sessions';
 import { signInWithEmail, signOutFromSettings } from '../accountFlows';
 import { createAccountFixture } from '../factories';
 import { UPLOAD_ROUTE } from '../fakes/FakePhotoEndpoint';
+import { openTab, pressButton } from '../interactions';
 import {
   CAMERA_PHOTO,
   createHistoryDevice,
@@ -14,7 +15,7 @@ import {
   openKitchen,
   openSessionDetail,
 } from '../photos';
-import { openTab, pressButton, renderApp } from '../renderApp';
+import { renderApp } from '../renderApp';
 import { createOpenSessionFixture, findAfterSessionEnd, pressSessionButton } from '../session';
 
 async function renderLastStep({ isOnline = true } = {}) {

@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { findOpenSession } from '../../src/db/sessions';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton } from '../interactions';
+import { renderApp } from '../renderApp';
 import { createOpenSessionFixture } from '../session';
 import { createSignedInDevice } from '../TestDevice';
 

@@ -4,8 +4,9 @@ import { signInWithEmail } from '../../../test/accountFlows';
 import { createRoomFixture } from '../../../test/factories';
 import { createErrorReply } from '../../../test/fakes/FakeServer';
 import { SYNC_EPOCH } from '../../../test/fakes/pullPage';
+import { openTab, pressButton } from '../../../test/interactions';
 import { createRoomRecord, setPullPage } from '../../../test/pulledRecords';
-import { openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice, TestDevice } from '../../../test/TestDevice';
 
 const RESTORE_PROGRESS = { name: /Bringing your home back/ };

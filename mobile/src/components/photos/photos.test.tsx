@@ -5,6 +5,7 @@ import { DOWNLOAD_ROUTE, UPLOAD_ROUTE } from '../../../test/fakes/FakePhotoEndpo
 import { FakePlanEndpoint } from '../../../test/fakes/FakePlanEndpoint';
 import { createErrorReply } from '../../../test/fakes/FakeServer';
 import { describeChore } from '../../../test/generation';
+import { openTab, pressButton } from '../../../test/interactions';
 import {
   CAMERA_PHOTO,
   createHistoryDevice,
@@ -13,7 +14,7 @@ import {
   openKitchen,
   openSessionDetail,
 } from '../../../test/photos';
-import { openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import {
   createOpenSessionFixture,
   findAfterSessionEnd,

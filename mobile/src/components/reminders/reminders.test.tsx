@@ -1,22 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { renderSettings } from '../../../test/accountFlows';
 import {
   createPlanFixture,
   createStepFixtures,
   startSessionFixture,
 } from '../../../test/factories';
-import { fillField, openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { finishSessionWithoutPhoto } from '../../../test/session';
 import { createSignedInDevice, type TestDevice } from '../../../test/TestDevice';
 import { toLocalTime } from '../../domain/localTime';
-
-async function renderSettings(reminderTime: string | null = null) {
-  const { device, server } = await createSignedInDevice({ account: { reminderTime } });
-  const app = await renderApp(device);
-  await openTab('Settings');
-  return { app, device, server };
-}
 
 // The testing library finds only the iOS switch by role.
 async function setSwitch(value: boolean) {
@@ -58,7 +53,7 @@ describe('Settings', () => {
   });
 
   it('cancels every reminder when turned off', async () => {
-    const { device } = await renderSettings('09:00');
+    const { device } = await renderSettings({ account: { reminderTime: '09:00' } });
     await pressButton('Allow notifications');
     await waitForScheduledTimes(device, ['09:00']);
 
@@ -81,7 +76,7 @@ describe('Settings', () => {
   });
 
   it('shows a time from the server as needing permission, without a prompt', async () => {
-    const { device } = await renderSettings('09:00');
+    const { device } = await renderSettings({ account: { reminderTime: '09:00' } });
 
     expect(await screen.findByText('Needs permission on this phone')).toBeOnTheScreen();
     expect(device.notifications.promptCount).toBe(0);
@@ -89,7 +84,7 @@ describe('Settings', () => {
   });
 
   it('schedules on return from granting permission in system settings', async () => {
-    const { app, device } = await renderSettings('09:00');
+    const { app, device } = await renderSettings({ account: { reminderTime: '09:00' } });
 
     device.notifications.permission = 'granted';
     await app.returnFromBackground();
@@ -99,7 +94,7 @@ describe('Settings', () => {
   });
 
   it('keeps 20:00 set offline over the server’s 09:00', async () => {
-    const { app, device, server } = await renderSettings('09:00');
+    const { app, device, server } = await renderSettings({ account: { reminderTime: '09:00' } });
     await app.setOnline(false);
 
     await pressButton('Time, 09:00');

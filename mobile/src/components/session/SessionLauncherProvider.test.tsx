@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPlanFixture, createRoomFixture } from '../../../test/factories';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createOpenSessionFixture } from '../../../test/session';
 import { createSignedInDevice } from '../../../test/TestDevice';
 import { applySessionEvent } from '../../actions/sessionEvents';

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { createHistoryDevice, openSessionDetail } from '../../../test/photos';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import { createOpenSessionFixture, finishSessionWithoutPhoto } from '../../../test/session';
 import { createSignedInDevice } from '../../../test/TestDevice';
 import { pickPhoto } from '../../actions/photos/edits';

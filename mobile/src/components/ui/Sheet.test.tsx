@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { renderUi } from '../../../test/renderUi';
 import { Button, Sheet, TextField } from '.';
 
@@ -22,10 +23,6 @@ function RenameSheet() {
       </Sheet>
     </>
   );
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openSheet() {

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { renderUi } from '../../../test/renderUi';
 import { Button, useToast } from '.';
 
@@ -13,8 +14,6 @@ function ToastButtons({ onUndo = () => {} }) {
     </>
   );
 }
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 it('replaces the previous toast', async () => {
   await renderUi(<ToastButtons />);

@@ -3,7 +3,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { requestSignInCode } from '../../../test/accountFlows';
 import { APPLE_CREDENTIAL } from '../../../test/fakes/appleSignIn';
 import { createErrorReply, VALID_CODE } from '../../../test/fakes/FakeServer';
-import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { TestDevice } from '../../../test/TestDevice';
 
 const REQUEST_ROUTE = 'POST /auth/email/request';

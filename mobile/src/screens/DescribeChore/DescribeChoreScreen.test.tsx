@@ -4,7 +4,8 @@ import { createPlanFixture } from '../../../test/factories';
 import { FakePlanEndpoint, GENERATE_ROUTE } from '../../../test/fakes/FakePlanEndpoint';
 import { createErrorReply } from '../../../test/fakes/FakeServer';
 import { createGenerationDevice, describeChore } from '../../../test/generation';
-import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice, type TestDeviceOptions } from '../../../test/TestDevice';
 
 const LATE_DRAFT_MESSAGE = '“Stovetop rescue” is ready, saved as a draft';

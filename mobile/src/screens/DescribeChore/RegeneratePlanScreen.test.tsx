@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createPlanFixture } from '../../../test/factories';
 import { createGenerationDevice } from '../../../test/generation';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 
 /** Leaves the screen on a deferred request, whose result then arrives in the background. */
 async function regenerateWithLateResult() {

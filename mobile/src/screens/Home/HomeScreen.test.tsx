@@ -6,7 +6,8 @@ import {
   createRoomFixture,
   startSessionFixture,
 } from '../../../test/factories';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice } from '../../../test/TestDevice';
 import { applySessionEvent } from '../../actions/sessionEvents';
 

@@ -6,7 +6,8 @@ import {
   createRoomFixture,
   createStepFixtures,
 } from '../../../test/factories';
-import { pressButton, renderApp, selectOption } from '../../../test/renderApp';
+import { pressButton, selectOption } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice } from '../../../test/TestDevice';
 
 async function renderWithPlans() {

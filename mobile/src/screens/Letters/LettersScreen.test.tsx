@@ -6,7 +6,8 @@ import {
   createStepFixtures,
   startSessionFixture,
 } from '../../../test/factories';
-import { openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { finishSessionWithoutPhoto } from '../../../test/session';
 import { createSignedInDevice } from '../../../test/TestDevice';
 

@@ -2,7 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { acceptReceipts, CONFIRM_ROUTE, rejectReceipts } from '../../../test/billing';
 import { createSubscriptionFixture } from '../../../test/fakes/FakeBillingService';
-import { openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice, type TestDevice } from '../../../test/TestDevice';
 
 async function renderSettings(prepare?: (device: TestDevice) => unknown) {

@@ -3,7 +3,8 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { createPlanFixture, createStepFixtures } from '../../../test/factories';
 import { createErrorReply } from '../../../test/fakes/FakeServer';
 import { createGenerationDevice, describeChore, openSavedPlan } from '../../../test/generation';
-import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import type { PlanInput } from '../../actions/plans';
 
 async function renderPlan(overrides: Partial<PlanInput> = {}) {

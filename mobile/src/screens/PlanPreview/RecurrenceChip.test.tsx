@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPlanFixture } from '../../../test/factories';
-import { pressButton, renderApp, selectOption } from '../../../test/renderApp';
+import { pressButton, selectOption } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice } from '../../../test/TestDevice';
 import { findPlan } from '../../db/plans';
 

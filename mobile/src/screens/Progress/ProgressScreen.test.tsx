@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { completeSessionFixture, createPlanFixture } from '../../../test/factories';
+import { pressButton } from '../../../test/interactions';
 import { createHistoryDevice } from '../../../test/photos';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice } from '../../../test/TestDevice';
 import { pickPhoto } from '../../actions/photos/edits';
 

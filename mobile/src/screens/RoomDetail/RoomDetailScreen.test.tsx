@@ -5,7 +5,8 @@ import {
   createPlanFixture,
   createRoomFixture,
 } from '../../../test/factories';
-import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { fillField, pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice } from '../../../test/TestDevice';
 import { updatePlan } from '../../actions/plans';
 import { deleteRoom } from '../../actions/rooms';

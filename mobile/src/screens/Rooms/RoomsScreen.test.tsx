@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { completeSessionFixture, createPlanFixture } from '../../../test/factories';
-import { fillField, openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { fillField, openTab, pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice } from '../../../test/TestDevice';
 
 async function openRoomSheet() {

@@ -9,7 +9,8 @@ import {
   createStepFixtures,
   startSessionFixture,
 } from '../../../test/factories';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import {
   createOpenSessionFixture,
   findAfterSessionEnd,

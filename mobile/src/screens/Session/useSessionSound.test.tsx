@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { acceptReceipts, rejectReceipts } from '../../../test/billing';
-import { openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { openTab, pressButton, selectOption } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createOpenSessionFixture, pressSessionButton } from '../../../test/session';
 import { createSignedInDevice, type TestDeviceOptions } from '../../../test/TestDevice';
 import { CLIP_ROUTE, findSpokenText, PRO_VOICE_ACCOUNT, serveClips } from '../../../test/voice';
@@ -26,10 +27,6 @@ async function renderSession(account?: TestDeviceOptions['account'], doneCount =
   return { device, app, audio: device.audio };
 }
 
-async function selectRadio(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 function findCheckedRadio(name: string) {
   return screen.findByRole('radio', { name, checked: true });
 }
@@ -45,7 +42,7 @@ it('starts a free account whose default is Voice in ambient, without a message',
 
 it('keeps the session’s mode after a restart', async () => {
   const { app } = await renderSession();
-  await selectRadio('Off');
+  await selectOption('Off');
   await findCheckedRadio('Off');
 
   await app.restart();
@@ -56,7 +53,7 @@ it('keeps the session’s mode after a restart', async () => {
 it('remembers the scene picked in the session', async () => {
   const { app, audio } = await renderSession();
   await pressButton('Ambient scene, Rain');
-  await selectRadio('Fireplace');
+  await selectOption('Fireplace');
 
   await app.restart();
 
@@ -161,7 +158,7 @@ it('returns from a purchase paused, with Voice selected', async () => {
   const { device } = await renderSession();
   acceptReceipts(device);
 
-  await selectRadio('Voice');
+  await selectOption('Voice');
   await pressButton(/^Subscribe/);
   await pressButton('Continue');
 
@@ -173,7 +170,7 @@ it('does not ask a buyer for Pro while the purchase awaits confirmation', async 
   const { device } = await renderSession();
   rejectReceipts(device, 503, 'store_unavailable');
   device.server.setHandler(CLIP_ROUTE, () => ({ status: 402, data: new ArrayBuffer(8) }));
-  await selectRadio('Voice');
+  await selectOption('Voice');
   await pressButton(/^Subscribe/);
   await pressButton('Continue');
 
@@ -187,7 +184,7 @@ it.each([
   ['Close', 'Off'],
 ])('leaves the Paywall of a silent session through %s in %s', async (buttonName, expectedMode) => {
   await renderSession({ audioDefault: 'off' });
-  await selectRadio('Voice');
+  await selectOption('Voice');
   await screen.findByText('Tidytuft Pro');
 
   await pressButton(buttonName);
@@ -201,7 +198,7 @@ it('saves the scene and locked playback from Settings', async () => {
   await openTab('Settings');
 
   await pressButton('Ambient scene, Rain');
-  await selectRadio('Soft keys');
+  await selectOption('Soft keys');
   await fireEvent(screen.getByLabelText('Keep playing when locked'), 'valueChange', true);
 
   expect(app.getScope().preferences.get()).toMatchObject({

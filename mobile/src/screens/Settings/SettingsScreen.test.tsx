@@ -1,19 +1,10 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { renderSettings } from '../../../test/accountFlows';
 import { createErrorReply } from '../../../test/fakes/FakeServer';
-import { openTab, pressButton, renderApp } from '../../../test/renderApp';
-import { createSignedInDevice, type TestDeviceOptions } from '../../../test/TestDevice';
-
-async function renderSettings(options?: TestDeviceOptions) {
-  const { device, server } = await createSignedInDevice(options);
-  const app = await renderApp(device);
-  await openTab('Settings');
-  return { device, server, app };
-}
-
-async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
+import { openTab, pressButton, selectOption } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
+import { createSignedInDevice } from '../../../test/TestDevice';
 
 async function confirmDeletion() {
   await pressButton('Delete account');

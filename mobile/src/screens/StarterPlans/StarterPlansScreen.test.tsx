@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRoomFixture } from '../../../test/factories';
-import { fillField, pressButton, renderApp, selectOption } from '../../../test/renderApp';
+import { fillField, pressButton, selectOption } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import { createSignedInDevice, type TestDeviceOptions } from '../../../test/TestDevice';
 import { listRoomPlans } from '../../db/plans';
 
