@@ -3,4 +3,4 @@ export { radii, sizes, spacing } from './layout';
 export { motion } from './motion';
 export { type Appearance, ThemeProvider, useTheme } from './ThemeProvider';
 export { FONT_ASSETS, type TextVariant, typography } from './typography';
-export { useIsLargeText, useIsShortWindow } from './windowSize';
+export { useContentWidth, useIsLargeText, useIsShortWindow } from './windowSize';

@@ -1,11 +1,11 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { HouseState } from '../../domain/houseState';
 import { useRooms } from '../../hooks/rooms';
-import { motion, sizes, spacing } from '../../theme';
+import { motion, spacing, useContentWidth } from '../../theme';
 import { Dollhouse, getDollhouseAspectRatio, SparkleBurst } from '../dollhouse';
 
 type SessionHouseProps = { roomId: string; state: HouseState; milestoneCount: number };
@@ -19,8 +19,7 @@ export const SessionHouse = memo(function SessionHouse({
   milestoneCount,
 }: SessionHouseProps): ReactElement {
   const { data: rooms } = useRooms();
-  const { width: windowWidth } = useWindowDimensions();
-  const width = Math.min(windowWidth, sizes.maxContentWidth) - 2 * spacing.xxl;
+  const width = useContentWidth(spacing.xxl);
   const height = width / getDollhouseAspectRatio(1);
   const scale = useSharedValue(0);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

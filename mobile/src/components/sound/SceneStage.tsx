@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AudioMode } from '../../domain/account';
 import { usePreferences } from '../../hooks/account';
 import type { SessionPlayback } from '../../hooks/sound';
 import { useSheetState } from '../../hooks/useSheetState';
 import { translate } from '../../locales';
-import { sizes, spacing } from '../../theme';
+import { spacing, useContentWidth } from '../../theme';
 import { IconButton } from '../ui';
 import { SceneBackdrop } from './SceneBackdrop';
 import { SCENE_ICONS } from './scenes';
@@ -25,8 +25,7 @@ const MIN_ASPECT_RATIO = 1.15;
 export function SceneStage({ mode, isActive, playback, children }: SceneStageProps): ReactElement {
   const { ambientScene: scene } = usePreferences();
   const sheet = useSheetState();
-  const { width: windowWidth } = useWindowDimensions();
-  const width = Math.min(windowWidth, sizes.maxContentWidth) - 2 * spacing.screenInset;
+  const width = useContentWidth();
   const { isInterrupted, replay } = playback;
   const isPlaying = isActive && mode !== 'off' && !isInterrupted;
 

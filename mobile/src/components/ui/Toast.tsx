@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { motion, radii, sizes, spacing, useTheme } from '../../theme';
+import { motion, radii, sizes, spacing, useContentWidth, useTheme } from '../../theme';
 import type { Action } from './action';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,7 +15,7 @@ type ToastProps = { message: string; action?: Action; onClose: () => void };
 
 export function Toast({ message, action, onClose }: ToastProps): ReactElement {
   const { colors } = useTheme();
-  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.md;
+  const width = useContentWidth(spacing.md);
   useAnnouncement(message);
 
   useEffect(() => {

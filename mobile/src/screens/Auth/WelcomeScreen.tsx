@@ -8,7 +8,7 @@ import { Button, Screen, Text } from '../../components/ui';
 import type { DollhouseRoom } from '../../domain/dollhouseLayout';
 import { translate } from '../../locales';
 import type { StackScreenProps } from '../../navigation/routes';
-import { sizes, spacing, useIsLargeText } from '../../theme';
+import { spacing, useContentWidth, useIsLargeText } from '../../theme';
 import { AppleSignInButton } from './AppleSignInButton';
 
 const MAX_HOUSE_HEIGHT_RATIOS = { regular: 0.38, largeText: 0.2 };
@@ -19,10 +19,10 @@ const ILLUSTRATION_ROOMS: DollhouseRoom[] = [
 ];
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const heightRatio = MAX_HOUSE_HEIGHT_RATIOS[useIsLargeText() ? 'largeText' : 'regular'];
   const houseWidth = Math.min(
-    Math.min(width, sizes.maxContentWidth) - 2 * spacing.screenInset,
+    useContentWidth(),
     height * heightRatio * getDollhouseAspectRatio(ILLUSTRATION_ROOMS.length),
   );
 

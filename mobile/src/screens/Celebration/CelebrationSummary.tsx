@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ROOM_ASPECT_RATIO } from '../../components/dollhouse/artStyles';
 import { NewLetterRow } from '../../components/letters/NewLetterRow';
@@ -8,7 +8,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { RoomComparison } from '../../components/session/RoomComparison';
 import type { Session } from '../../db/sessions';
 import { useCompletionCounts } from '../../hooks/progress';
-import { sizes, spacing } from '../../theme';
+import { useContentWidth } from '../../theme';
 import { CelebrationHeader } from './CelebrationHeader';
 import { StreakRow } from './StreakRow';
 
@@ -18,8 +18,7 @@ const MIN_PICTURE_HEIGHT = 160;
 
 export function CelebrationSummary({ session }: CelebrationSummaryProps): ReactElement {
   const counts = useCompletionCounts(session.id);
-  const contentWidth =
-    Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.screenInset;
+  const contentWidth = useContentWidth();
   if (!counts.data) return <QueryFallback queries={[counts]} />;
 
   return (
