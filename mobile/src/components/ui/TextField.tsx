@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactElement, type Ref, use } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { radii, sizes, spacing, typography, useTheme } from '../../theme';
@@ -10,8 +10,6 @@ import { useAnnouncement } from './useAnnouncement';
 /** Both sizes stop growing at 34 points. */
 const MAX_FONT_SCALES = { regular: 2, large: 1.7 };
 
-export type TextFieldRef = ComponentRef<typeof TextInput>;
-
 type TextFieldProps = TextInputProps & {
   label: string;
   /** For a field that the title above it already names; screen readers still get `label`. */
@@ -20,7 +18,6 @@ type TextFieldProps = TextInputProps & {
   hint?: string;
   counter?: string;
   isLarge?: boolean;
-  ref?: Ref<TextFieldRef>;
 };
 
 export function TextField({

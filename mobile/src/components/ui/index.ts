@@ -26,7 +26,7 @@ export { SheetProvider } from './SheetProvider';
 export { Spinner } from './Spinner';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
-export { TextField, type TextFieldRef } from './TextField';
+export { TextField } from './TextField';
 export { getTitleVariant } from './titleVariant';
 export { useToast } from './ToastProvider';
 export { Touchable } from './Touchable';

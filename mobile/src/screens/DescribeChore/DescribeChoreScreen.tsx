@@ -15,9 +15,9 @@ import { ChoreDiscardGuard } from './ChoreDiscardGuard';
 import { ChoreHeader } from './ChoreHeader';
 import { GenerationFooter } from './GenerationFooter';
 import { GenerationNotice } from './GenerationNotice';
+import { GenerationPendingScreen } from './GenerationPendingScreen';
 import { QuickStartList } from './QuickStartList';
 import { RoomPicker } from './RoomPicker';
-import { ThinkingScreen } from './ThinkingScreen';
 import { useChoreText } from './useChoreText';
 import { useOpenLimitPaywall } from './useOpenLimitPaywall';
 
@@ -72,7 +72,7 @@ export function DescribeChoreScreen({
   return (
     <>
       {generation.isPending ? (
-        <ThinkingScreen
+        <GenerationPendingScreen
           subject={text}
           onCancel={generation.cancel}
           onWriteManually={openManualPlan}

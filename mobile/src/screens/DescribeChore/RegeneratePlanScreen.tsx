@@ -14,7 +14,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { GenerationFooter } from './GenerationFooter';
 import { GenerationNotice } from './GenerationNotice';
-import { ThinkingScreen } from './ThinkingScreen';
+import { GenerationPendingScreen } from './GenerationPendingScreen';
 import { useOpenLimitPaywall } from './useOpenLimitPaywall';
 
 const COMPANION_SIZE = 140;
@@ -48,7 +48,7 @@ export function RegeneratePlanScreen({
 
   if (generation.isPending) {
     return (
-      <ThinkingScreen
+      <GenerationPendingScreen
         subject={plan.title}
         onCancel={navigation.goBack}
         onWriteManually={() => showPlan(plan.id)}

@@ -7,7 +7,11 @@ import { translate } from '../../locales';
 import { spacing } from '../../theme';
 import { StepSkeleton } from './StepSkeleton';
 
-type ThinkingScreenProps = { subject: string; onCancel: () => void; onWriteManually: () => void };
+type GenerationPendingScreenProps = {
+  subject: string;
+  onCancel: () => void;
+  onWriteManually: () => void;
+};
 
 const COMPANION_SIZE = 168;
 const PHASES = [
@@ -17,11 +21,11 @@ const PHASES = [
   { name: 'slow', startMs: 10_000 },
 ] as const;
 
-export function ThinkingScreen({
+export function GenerationPendingScreen({
   subject,
   onCancel,
   onWriteManually,
-}: ThinkingScreenProps): ReactElement {
+}: GenerationPendingScreenProps): ReactElement {
   const [phase, setPhase] = useState<(typeof PHASES)[number]['name']>('start');
   const isSlow = phase === 'slow';
   useAnnouncement(translate(isSlow ? 'generation.thinking.slow' : 'generation.thinking.title'));
