@@ -9,11 +9,3 @@ export function getSmoothStep(start: number, end: number, value: number): number
   const fraction = Math.min(1, Math.max(0, (value - start) / (end - start)));
   return fraction * fraction * (3 - 2 * fraction);
 }
-
-export function getMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-export function getQuantile(values: number[], fraction: number): number {
-  return values.toSorted((a, b) => a - b)[Math.round(fraction * (values.length - 1))] ?? NaN;
-}

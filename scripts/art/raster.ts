@@ -6,14 +6,14 @@ import { getViewBox, serializeSvg, type Bounds } from './svg.ts';
 export type Point = { x: number; y: number };
 
 /** `scale` is in pixels per viewBox unit. */
-export function rasterize(svg: Element, scale: number, bounds = getViewBox(svg)): Sharp {
+export function rasterizeSvg(svg: Element, scale: number, bounds = getViewBox(svg)): Sharp {
   return sharp(serializeSvg(svg, scale, bounds));
 }
 
 /** Lists the 1 x 1 viewBox cells that `svg` paints. */
 export async function listPaintedPoints(svg: Element): Promise<Point[]> {
   const { width } = getViewBox(svg);
-  const alphaValues = await rasterize(svg, 1).extractChannel('alpha').raw().toBuffer();
+  const alphaValues = await rasterizeSvg(svg, 1).extractChannel('alpha').raw().toBuffer();
   return [...alphaValues].flatMap((alpha, index) =>
     alpha === 0 ? [] : [{ x: index % width, y: Math.floor(index / width) }],
   );

@@ -1,6 +1,6 @@
 import pivotsByPose from '../../mobile/assets/art/companion/pivots.json' with { type: 'json' };
 import { writeModule, writeWebp } from './output.ts';
-import { measureBounds, rasterize } from './raster.ts';
+import { measureBounds, rasterizeSvg } from './raster.ts';
 import { listGroupIds, readSvg, selectGroups, type Bounds } from './svg.ts';
 
 const LAYER_SCALE = 4;
@@ -18,7 +18,7 @@ async function renderPose(pose: string, pivots: Record<string, number[]>): Promi
     const group = selectGroups(svg, [id]);
     const bounds = await measureBounds(group);
     const source = await writeWebp(
-      rasterize(group, LAYER_SCALE, bounds),
+      rasterizeSvg(group, LAYER_SCALE, bounds),
       `companion/${pose}-${id}`,
     );
     const pivotId = id === 'prop' && BROOM_POSES.includes(pose) ? 'arm-left' : id;
@@ -44,7 +44,7 @@ export async function renderCompanion(): Promise<void> {
 
   const moodImages: Record<number, string> = {};
   for (const mood of MOODS) {
-    const image = rasterize(readSvg(`companion/mood/${mood}`), MOOD_SCALE);
+    const image = rasterizeSvg(readSvg(`companion/mood/${mood}`), MOOD_SCALE);
     moodImages[mood] = await writeWebp(image, `moods/mood-${mood}`);
   }
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Element } from '@xmldom/xmldom';
 
 import { writeModule, writeWebp } from './output.ts';
-import { measureBounds, rasterize } from './raster.ts';
+import { measureBounds, rasterizeSvg } from './raster.ts';
 import { ART_DIRECTORY, listPaths, readSvg, replacePaths, selectGroups } from './svg.ts';
 import type { Bounds, VectorPath } from './svg.ts';
 
@@ -25,7 +25,7 @@ async function renderStates(sourceName: string): Promise<[string, Record<string,
   const cellType = path.basename(sourceName);
   const images: Record<string, string> = {};
   for (const [state, groupIds] of Object.entries(STATE_GROUP_IDS)) {
-    const image = rasterize(selectGroups(svg, groupIds), ROOM_SCALE);
+    const image = rasterizeSvg(selectGroups(svg, groupIds), ROOM_SCALE);
     images[state] = await writeWebp(image, `rooms/${cellType}-${state}`);
   }
   return [cellType, images];
@@ -63,12 +63,12 @@ export async function renderDollhouse(): Promise<void> {
   await writeModule('dollhouse', {
     CELL_IMAGES: Object.fromEntries(cellImages),
     HOUSE_IMAGES: {
-      roof: await writeWebp(rasterize(emptyRoof, HOUSE_SCALE), 'house/roof'),
+      roof: await writeWebp(rasterizeSvg(emptyRoof, HOUSE_SCALE), 'house/roof'),
       roofWithCompanion: await writeWebp(
-        rasterize(occupiedRoof, HOUSE_SCALE),
+        rasterizeSvg(occupiedRoof, HOUSE_SCALE),
         'house/roof-with-companion',
       ),
-      ground: await writeWebp(rasterize(readSvg('house/ground'), HOUSE_SCALE), 'house/ground'),
+      ground: await writeWebp(rasterizeSvg(readSvg('house/ground'), HOUSE_SCALE), 'house/ground'),
     },
     FRAME_PATHS: listPaths(readSvg('house/frame')),
     SMOKE_SHAPES: await extractShapes(roof, 'smoke'),

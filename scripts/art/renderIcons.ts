@@ -4,7 +4,7 @@ import type { Element } from '@xmldom/xmldom';
 import sharp, { type Sharp } from 'sharp';
 
 import { IMAGE_DIRECTORY } from './output.ts';
-import { listPaintedPoints, measureBounds, rasterize } from './raster.ts';
+import { listPaintedPoints, measureBounds, rasterizeSvg } from './raster.ts';
 import { getViewBox, listPaths, readSvg, replacePaths, selectGroups, type Bounds } from './svg.ts';
 
 const ICON_SIZE = 1024;
@@ -28,7 +28,7 @@ async function getEnclosingSquare(svg: Element, diameterRatio: number): Promise<
 }
 
 function rasterizeSquare(svg: Element, size: number, bounds = getViewBox(svg)): Sharp {
-  return rasterize(svg, size / bounds.width, bounds);
+  return rasterizeSvg(svg, size / bounds.width, bounds);
 }
 
 /** Android reads only the alpha channel of these icons, so the face is cut out of the head. */

@@ -16,7 +16,7 @@ export function readSvg(name: string): Element {
   return root;
 }
 
-export function getAttribute(element: Element, name: string): string {
+function getAttribute(element: Element, name: string): string {
   const value = element.getAttribute(name);
   if (value === null) throw new Error(`<${element.tagName}> has no ${name} attribute`);
   return value;

@@ -1,5 +1,6 @@
+import { mean, quantile } from 'simple-statistics';
+
 import { runFfmpeg } from '../ffmpeg.ts';
-import { getMean, getQuantile } from '../math.ts';
 import { measureLoudness, PCM_OPTIONS } from './loudness.ts';
 import { getSample, getSampleCount } from './signal.ts';
 
@@ -19,7 +20,7 @@ function getSeamRatio(getValue: (offset: number) => number, neighborCount: numbe
     getValue(-index - 1),
     getValue(index + 1),
   ]);
-  return getValue(0) / getQuantile(neighbors.flat(), 0.99);
+  return getValue(0) / quantile(neighbors.flat(), 0.99);
 }
 
 export function measureAudio(filePath: string): AudioMeasurement {
@@ -39,7 +40,7 @@ export function measureAudio(filePath: string): AudioMeasurement {
       { length: BLOCK_LENGTH },
       (_, index) => getValueFromSeam(blockOffset * BLOCK_LENGTH + index) ** 2,
     );
-    return 10 * Math.log10(getMean(squares) + Number.EPSILON);
+    return 10 * Math.log10(mean(squares) + Number.EPSILON);
   };
   const getLevelStep = (blockOffset: number): number =>
     Math.abs(getBlockLevelDb(blockOffset) - getBlockLevelDb(blockOffset - 1));

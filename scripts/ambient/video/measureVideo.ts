@@ -1,5 +1,6 @@
+import { median } from 'simple-statistics';
+
 import { runFfmpeg } from '../ffmpeg.ts';
-import { getQuantile } from '../math.ts';
 import { HEIGHT, WIDTH } from './canvas.ts';
 
 const PIXEL_COUNT = WIDTH * HEIGHT;
@@ -27,5 +28,5 @@ export function measureVideo(filePath: string): VideoMeasurement {
     getFrameDifference(getFrame(index), getFrame(index + 1)),
   );
   const seamDifference = getFrameDifference(getFrame(frameCount - 1), getFrame(0));
-  return { frameCount, seamDifference, seamRatio: seamDifference / getQuantile(differences, 0.5) };
+  return { frameCount, seamDifference, seamRatio: seamDifference / median(differences) };
 }
