@@ -13,6 +13,7 @@ async function relaunchToHome(page: Page): Promise<void> {
 
 /** In the browser, every SQLite call is a message to a worker, with an `id`. */
 function failDatabaseCalls(): void {
+  // eslint-disable-next-line @typescript-eslint/unbound-method -- the trap passes `worker` as `this`
   Worker.prototype.postMessage = new Proxy(Worker.prototype.postMessage, {
     apply(postMessage, worker, [message]: [object]) {
       if ('id' in message) throw new Error('Injected database failure');

@@ -50,7 +50,7 @@ export function BeforeAfterSlider({ before, after }: BeforeAfterSliderProps): Re
           moveDivider(settledPosition + direction * STEP_PERCENT);
         }}
         onLayout={handleLayout}
-        style={styles.container}
+        style={[styles.container, { backgroundColor: colors.surface }]}
       >
         <DecorativeOverlay>
           <Image source={after} cachePolicy="memory" accessibilityLabel="" style={artStyles.fill} />

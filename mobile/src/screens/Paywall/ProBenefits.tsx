@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
 
 /** Below this window height, a large companion would push the prices out of view. */
 const MIN_REGULAR_HEIGHT = 800;
-const COMPANION_SIZES = { regular: 112, compact: 56 };
+const COMPANION_SIZES = { regular: 136, compact: 56 };
 
 export function ProBenefits(): ReactElement {
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
