@@ -1,4 +1,5 @@
-import { countPendingUploads, findSessionPhotos } from '../src/db/photos';
+import { countPendingUploads } from '../src/db/pendingUploads';
+import { findSessionPhotos } from '../src/db/photos';
 import { completeSessionFixture, createPlanFixture, createRoomFixture } from './factories';
 import { FakePhotoEndpoint } from './fakes/FakePhotoEndpoint';
 import { openTab, pressButton } from './interactions';

@@ -1,7 +1,7 @@
 import type { AccountScope } from '../accountScope';
 import { createExportUrl } from '../api/sync';
 import { requeueRefusedEntries } from '../db/outbox';
-import { resetFailedUploads } from '../db/photos';
+import { resetFailedUploads } from '../db/pendingUploads';
 import { updateSyncState } from '../db/syncState';
 
 export function requestSync({ syncRequests }: AccountScope): void {

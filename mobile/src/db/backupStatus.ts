@@ -1,6 +1,6 @@
 import type { Executor } from './database';
 import { countPendingEntries, listRefusedRecords, type RefusedRecord } from './outbox';
-import { countFailedUploads, countPendingUploads } from './photos';
+import { countFailedUploads, countPendingUploads } from './pendingUploads';
 import { getSyncState } from './syncState';
 
 export interface BackupStatus {

@@ -3,12 +3,12 @@ import { getPhotoDirectory } from '../actions/photos/files';
 import { getApiErrorCode, type ApiErrorCode } from '../api/apiError';
 import { deleteRemotePhoto, uploadPhoto } from '../api/photos';
 import {
-  discardPhoto,
   finishUpload,
   listRetryableUploads,
   recordFailedAttempt,
   type PendingUpload,
-} from '../db/photos';
+} from '../db/pendingUploads';
+import { discardPhoto } from '../db/photos';
 import { getPhotoFileName, getUploadDelayMs, MAX_UPLOAD_ATTEMPTS } from '../domain/photo';
 import type { BackgroundJob } from './scheduler';
 

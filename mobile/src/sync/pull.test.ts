@@ -9,7 +9,8 @@ import { createPlanRecord, createRoomRecord, setPullPage } from '../../test/pull
 import { createSignedInDevice } from '../../test/TestDevice';
 import { deleteRoom } from '../actions/rooms';
 import { listLetters } from '../db/letters';
-import { findSessionPhotos, finishUpload, listRetryableUploads, setPhoto } from '../db/photos';
+import { finishUpload, listRetryableUploads } from '../db/pendingUploads';
+import { findSessionPhotos, setPhoto } from '../db/photos';
 import { findPlan } from '../db/plans';
 import { findRoom } from '../db/rooms';
 import { findOpenSession } from '../db/sessions';

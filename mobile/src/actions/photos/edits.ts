@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { AccountScope } from '../../accountScope';
-import { resetFailedUploads, setPhoto } from '../../db/photos';
+import { resetFailedUploads } from '../../db/pendingUploads';
+import { setPhoto } from '../../db/photos';
 import {
   findPickerTarget,
   findStagedPhoto,
