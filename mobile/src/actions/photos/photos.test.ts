@@ -5,7 +5,7 @@ import { CAMERA_PHOTO, createHistoryDevice, createPhotoDevice } from '../../../t
 import { applyPulledPhotos, requeuePhotos } from '../../db/pulledPhotos';
 import { photoCleanupJob } from '../../sync/photoCleanupJob';
 import { photoUploadJob } from '../../sync/photoUploadJob';
-import { eraseAccountData } from '../accountScope';
+import { eraseAccountData } from '../accountLifecycle';
 import { deletePlan } from '../plans';
 import { applySessionEvent, expireOpenSession } from '../sessionEvents';
 import { startSession } from '../startSession';

@@ -1,6 +1,6 @@
 import { createSignedInDevice } from '../../../test/TestDevice';
 import { CLIP_ROUTE, serveClips } from '../../../test/voice';
-import { eraseAccountData } from '../accountScope';
+import { eraseAccountData } from '../accountLifecycle';
 import { createClipCache } from './clipCache';
 
 async function createFixture(maxBytes?: number) {
