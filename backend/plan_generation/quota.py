@@ -3,7 +3,9 @@
 Every change happens under the user's row lock, in a short transaction before or after the call.
 """
 
-from collections.abc import Callable
+import threading
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from typing import Any
 
@@ -26,6 +28,9 @@ IN_PROGRESS_RETRY_SECONDS = 2
 FREE_ATTEMPT_LIMIT = RateLimit("generation-hour", 20, timedelta(hours=1))
 PRO_ATTEMPT_LIMIT = RateLimit("generation-hour", 60, timedelta(hours=1))
 
+# Without this bound, a burst of generations fills the connection pool's queue for seconds.
+_transaction_semaphore = threading.BoundedSemaphore(2)
+
 
 def run_with_quota(
     *,
@@ -35,17 +40,27 @@ def run_with_quota(
     generate: Callable[[], dict[str, Any]],
 ) -> dict[str, Any]:
     """Return the result stored for `idempotency_key`, or call `generate` for one unit of quota."""
-    generation = reserve_quota(user=user, operation=operation, idempotency_key=idempotency_key)
+    with _acquire_transaction_slot():
+        generation = reserve_quota(user=user, operation=operation, idempotency_key=idempotency_key)
     if generation.result is not None:
         return dict(generation.result)
-    release_database_connection()
     try:
         result = generate()
     except Exception:
         generation.delete()
         raise
-    _confirm_quota(user=user, generation=generation, result=result)
+    with _acquire_transaction_slot():
+        _confirm_quota(user=user, generation=generation, result=result)
     return result
+
+
+@contextmanager
+def _acquire_transaction_slot() -> Iterator[None]:
+    """Hold no database connection while waiting for the slot, or after leaving it."""
+    release_database_connection()
+    with _transaction_semaphore:
+        yield
+    release_database_connection()
 
 
 @transaction.atomic
