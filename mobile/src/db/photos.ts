@@ -88,7 +88,7 @@ export async function markPhotoDownloaded(executor: Executor, photo: Photo): Pro
     .where(and(matchAddress(photos, photo), eq(photos.fileId, photo.fileId)));
 }
 
-/** Reads one aggregated row, because this runs after every write. */
+/** Reads one aggregated row, because this runs after every major write. */
 export async function listReferencedFileIds(executor: Executor): Promise<string[]> {
   const [row] = await executor.values<[string]>(sql`
     select json_group_array(file_id)

@@ -3,7 +3,7 @@ import { discardAbandonedPhotos } from '../db/photos';
 import { deleteExpiredStagedPhotos } from '../db/stagedPhotos';
 import type { BackgroundJob } from './scheduler';
 
-/** Deletes photos that no screen can show. It follows every write, so it covers cascades too. */
+/** Deletes photos that no screen can show. It follows major writes, so it covers cascades too. */
 export const photoCleanupJob: BackgroundJob = {
   requiresServer: false,
   async run(scope) {
