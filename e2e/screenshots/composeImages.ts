@@ -21,7 +21,7 @@ const OVERVIEW_SCREENSHOTS = [
   getScreenshotPath('plan-preview', 'large-light'),
   getScreenshotPath('session', 'large-light'),
   getScreenshotPath('celebration', 'large-light'),
-  getScreenshotPath('room', 'large-dark'),
+  getScreenshotPath('progress', 'large-dark'),
 ];
 const GAP = 24;
 const BACKGROUND = '#C9CEE0';

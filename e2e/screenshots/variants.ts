@@ -9,12 +9,13 @@ export const LARGE_PHONE = {
   insets: { top: 59, bottom: 34 },
 };
 
+/** Scenes open in the first variant, because a sheet does not follow a shrinking window to the top. */
 export const VARIANTS = [
-  { name: 'large-light', ...LARGE_PHONE, colorScheme: 'light', fontScale: 1 },
-  { name: 'large-dark', ...LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
-  { name: 'small-dark', ...SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
   { name: 'small-light', ...SMALL_PHONE, colorScheme: 'light', fontScale: 1 },
+  { name: 'small-dark', ...SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
   { name: 'small-200', ...SMALL_PHONE, colorScheme: 'light', fontScale: 2 },
+  { name: 'large-dark', ...LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
+  { name: 'large-light', ...LARGE_PHONE, colorScheme: 'light', fontScale: 1 },
 ] as const;
 
 export type Variant = (typeof VARIANTS)[number];

@@ -65,7 +65,7 @@ export const historyTour: Tour = {
     await pressButton(page, /^Weekly streak/, 'Best streak');
     await expect(
       getButton(page, /^Photos of /)
-        .nth(7)
+        .nth(3)
         .locator('img')
         .first(),
     ).toBeVisible();
@@ -80,7 +80,7 @@ export const historyTour: Tour = {
     await relaunchApp(page);
     await openTab(page, 'Letters');
   },
-  letter: ({ page }) => pressButton(page, /^Four weeks of showing up/, 'Tuft'),
+  letter: ({ page }) => pressButton(page, /^Minutes of the meeting/, 'Tuft'),
   'rooms-5': async ({ page }) => {
     await pressButton(page, 'Back');
     await openTab(page, 'Rooms');

@@ -13,6 +13,7 @@ import {
   waitForText,
 } from '../steps.ts';
 import type { Tour } from '../tour.ts';
+import { waitForStableLayout } from '../waitForStableLayout.ts';
 
 const GENERATE_URL = '**/plans/generate';
 
@@ -126,8 +127,9 @@ export const longTextTour: Tour = {
     await waitForText(page, 'Pick up where you left off');
   },
   'long-celebration': async ({ page }) => {
-    await pressButton(page, 'Resume');
-    await pressButton(page, 'Stop cleaning');
+    await pressButton(page, 'Resume', 'Done');
+    await pressButton(page, 'Stop cleaning', 'Stop here?');
+    await waitForStableLayout(page);
     await pressButton(page, 'That’s enough for today');
     await pressButton(page, 'Skip the photo', 'You did it');
   },

@@ -17,7 +17,7 @@ const VARIANTS = {
 const TEXT_VARIANTS = { small: 'buttonSmall', regular: 'button', large: 'buttonLarge' } as const;
 
 /** Keeps a label on one line, and a pinned footer short. */
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.4;
 
 type ButtonProps = {
   label: string;

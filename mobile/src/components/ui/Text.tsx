@@ -14,6 +14,7 @@ const VARIANT_DEFAULTS: Partial<
   step: { maxFontScale: 1.4, role: 'heading' },
   letterTitle: { maxFontScale: 1.5 },
   section: { maxFontScale: 1.7, role: 'heading' },
+  lead: { maxFontScale: 1.7 },
   secondary: { tone: 'secondary' },
   caption: { tone: 'secondary' },
 };
