@@ -1,16 +1,15 @@
 import gc
 import os
 
-import django
 from channels.routing import ProtocolTypeRouter
+from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-# This must precede the imports that load models.
-django.setup(set_prefix=False)
+# This sets Django up, so it must precede the imports that load models.
+django_application = get_asgi_application()
 
 from config.body_limit import BodyLimitMiddleware  # noqa: E402
-from config.http_handler import SynchronousChainHandler  # noqa: E402
 from config.startup import load_services  # noqa: E402
 from sync.routing import websocket_application  # noqa: E402
 
@@ -19,5 +18,5 @@ load_services()
 gc.freeze()
 
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(SynchronousChainHandler()), "websocket": websocket_application}
+    {"http": BodyLimitMiddleware(django_application), "websocket": websocket_application}
 )
