@@ -33,8 +33,8 @@ export interface Database {
 /** Migrates `connection` and takes ownership of it. */
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   try {
-    // NORMAL syncs storage at checkpoints only. A power loss, unlike a crash, can undo late commits.
-    await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
+    // Below FULL, a flat battery could undo a step that the screen has shown as saved.
+    await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
     // With the default 2 MB cache and temporary files, a bulk write spills to storage.
     await connection.execute('PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY');
     await applyMigrations(connection, MIGRATIONS);

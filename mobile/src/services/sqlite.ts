@@ -25,7 +25,7 @@ export interface SqliteDriver {
 export const expoSqliteDriver: SqliteDriver = {
   async openDatabase(fileName) {
     const database = await openDatabaseAsync(fileName);
-    // Preparing and finalizing are each a round trip to native code. Closing finalizes the rest.
+    // Preparing and finalizing are each a round trip to native code.
     const statements = new Map<string, SQLiteStatement>();
 
     async function clearStatements(): Promise<void> {
@@ -49,7 +49,10 @@ export const expoSqliteDriver: SqliteDriver = {
           throw error;
         }
       },
-      close: () => database.closeAsync(),
+      async close() {
+        await clearStatements();
+        await database.closeAsync();
+      },
     };
   },
   deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
