@@ -174,7 +174,7 @@ it('does not ask a buyer for Pro while the purchase awaits confirmation', async 
   await pressButton(/^Subscribe/);
   await pressButton('Continue');
 
-  await pressButton('Resume');
+  await pressSessionButton('Resume');
 
   expect(await screen.findByText(/^Voice isn’t available/)).toBeOnTheScreen();
 });
