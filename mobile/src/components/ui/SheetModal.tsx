@@ -19,8 +19,8 @@ import { motion, radii, sizes, spacing, useTheme } from '../../theme';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { GetIsSheetClosedContext } from './sheetContext';
-import { SheetContainer } from './SheetProvider';
 import { useAndroidBack } from './useAndroidBack';
+import { useExpiringContainer } from './useExpiringContainer';
 
 export type SheetModalProps = SheetContentProps & {
   isOpen: boolean;
@@ -50,6 +50,7 @@ function PresentedModal({
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const Container = useExpiringContainer(isOpen);
   const onCloseRef = useRef<(() => void) | null>(null);
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
   const getIsClosed = useCallback(() => onCloseRef.current === null, []);
@@ -101,7 +102,7 @@ function PresentedModal({
         keyboardBlurBehavior="restore"
         onChange={dismissIfClosed}
         onDismiss={requestClose}
-        containerComponent={SheetContainer}
+        containerComponent={Container}
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
