@@ -58,7 +58,7 @@ const COMPONENT_PATTERNS = [createLayerPattern([...DATA_LAYERS, 'screens']), DAT
 
 export default defineConfig(
   globalIgnores([
-    '**/{scratch,generated,migrations,dist,.expo,coverage}/',
+    '**/{generated,migrations,dist,.expo,coverage}/',
     'backend/',
     'e2e/{playwright-report,test-results}/',
     'mobile/{android,ios}/',

@@ -77,7 +77,7 @@ export function InterruptionSheet({
       }
     >
       <CompanionMessage
-        pose="idle"
+        pose={isQuitting ? 'idle' : 'resting'}
         message={
           isQuitting ? getQuitMessage(completedStepCount) : translate('session.pausedMessage')
         }

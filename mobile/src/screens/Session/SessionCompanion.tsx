@@ -34,7 +34,7 @@ export function SessionCompanion({
   const task = getCurrentTask(session);
 
   if (session.state === 'paused') {
-    return <CompanionMessage pose="idle" message={translate('session.pausedMessage')} />;
+    return <CompanionMessage pose="resting" message={translate('session.pausedMessage')} />;
   }
   if (isExpanding) {
     return <CompanionMessage pose="thinking" message={translate('session.loadingSubsteps')} />;
