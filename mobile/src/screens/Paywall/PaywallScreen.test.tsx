@@ -55,6 +55,14 @@ describe('prices', () => {
     expect(screen.getByRole('link', { name: /Privacy/ })).toBeOnTheScreen();
   });
 
+  it('shows no renewal terms without a price', async () => {
+    await renderPaywall(({ services }) =>
+      services.billing.getProducts.mockReturnValue(new Promise(() => {})),
+    );
+
+    expect(screen.queryByText(/Renews automatically/)).not.toBeOnTheScreen();
+  });
+
   it('loads the prices again after a failure', async () => {
     await renderPaywall(({ services }) =>
       services.billing.getProducts.mockRejectedValueOnce(new Error('Store error')),

@@ -90,7 +90,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
           onPress={continueFree}
         />
         <View>
-          {blocker === null && (
+          {blocker === null && product && (
             <Text variant="caption" align="center">
               {translate('subscription.renewalTerms')}
             </Text>
