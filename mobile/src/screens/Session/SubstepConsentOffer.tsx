@@ -23,15 +23,16 @@ export function SubstepConsentOffer({ onConsent }: SubstepConsentOfferProps): Re
 
   return (
     <View style={styles.offer}>
+      {/* Above the button, so that large text cannot show the button without it. */}
+      <Text variant="caption" align="center">
+        {translate('session.consentMessage')}
+      </Text>
       <Button
         variant="secondary"
         size="small"
         label={translate('session.consent')}
         onPress={saveConsent}
       />
-      <Text variant="caption" align="center">
-        {translate('session.consentMessage')}
-      </Text>
     </View>
   );
 }
