@@ -81,7 +81,7 @@ describe('Settings', () => {
     await renderApp(device);
     await openTab('Settings');
     await pressButton(/1 item couldn’t be backed up/);
-    await screen.findByText('Room, Kitchen, your backup is full');
+    await screen.findByText('Room, Kitchen\nYour backup is full.');
     data.refusals = [];
 
     await pressButton('Try again');

@@ -13,7 +13,7 @@ export const backup = {
   refusedTitle: 'Not backed up',
   refusedHint: 'Still safe on this phone',
   refusedMore: 'And %{count} more',
-  refusalReasons: { invalid: 'our server didn’t accept it', limit: 'your backup is full' },
+  refusalReasons: { invalid: 'Our server didn’t accept it.', limit: 'Your backup is full.' },
   kinds: {
     room: 'Room',
     plan: 'Plan',

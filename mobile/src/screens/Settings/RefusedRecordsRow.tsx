@@ -14,11 +14,11 @@ const MAX_LISTED_COUNT = 5;
 
 function describeRecord({ kind, recordId, label, reason }: RefusedRecord): string {
   const isKeyedByDate = kind === 'checkIn' || kind === 'cleanedDate';
-  return joinFacts(
+  const name = joinFacts(
     translate(`backup.kinds.${kind}`),
     isKeyedByDate ? formatDate(recordId) : label,
-    translate(`backup.refusalReasons.${reason}`),
   );
+  return `${name}\n${translate(`backup.refusalReasons.${reason}`)}`;
 }
 
 export function RefusedRecordsRow({ records }: RefusedRecordsRowProps): ReactElement | null {
