@@ -1,20 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { translate } from '../../locales';
-import { spacing } from '../../theme';
+import { motion, spacing } from '../../theme';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 type LoadingStateProps = { message?: string };
 
+/** A database read usually ends within the delay, so the spinner does not flash between screens. */
+const DELAYED_FADE_IN: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDelay: 400,
+  animationDuration: motion.durationMs.regular,
+  animationFillMode: 'backwards',
+};
+
 export function LoadingState({ message }: LoadingStateProps): ReactElement {
   return (
-    <View
+    <Animated.View
       accessible
       role="progressbar"
       aria-label={message ?? translate('common.loading')}
-      style={styles.container}
+      style={[styles.container, DELAYED_FADE_IN]}
     >
       <Spinner size="large" />
       {message ? (
@@ -22,7 +31,7 @@ export function LoadingState({ message }: LoadingStateProps): ReactElement {
           {message}
         </Text>
       ) : null}
-    </View>
+    </Animated.View>
   );
 }
 
