@@ -11,11 +11,12 @@ import {
   openTab,
   setNetworkCut,
   signIn,
+  takePhoto,
 } from './support/flows.ts';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const MEDIA_ROOT = process.env.MEDIA_ROOT || path.join(ROOT_DIRECTORY, 'backend/media');
-const PHOTO_PATH = path.join(ROOT_DIRECTORY, 'mobile/assets/images/icon.png');
+/** The width of the image that `takePhoto` selects. */
 const PHOTO_WIDTH = 1024;
 /** The server stores a full size and a thumbnail. */
 const FILES_PER_PHOTO = 2;
@@ -24,14 +25,6 @@ async function listServerFiles(api: APIRequestContext): Promise<string[]> {
   const { id } = (await (await api.get('/account')).json()) as { id: string };
   const directory = path.join(MEDIA_ROOT, 'users', id, 'photos');
   return existsSync(directory) ? readdirSync(directory) : [];
-}
-
-async function takePhoto(page: Page): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Take a photo').click(),
-  ]);
-  await fileChooser.setFiles(PHOTO_PATH);
 }
 
 async function expectAfterPhotoDecoded(page: Page): Promise<void> {

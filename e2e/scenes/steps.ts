@@ -5,6 +5,8 @@ import type { SceneContext } from './tour.ts';
 
 type Name = string | RegExp;
 
+export const SYNC_URL = /\/sync(\?|$)/;
+
 export async function waitForText(page: Page, text: Name): Promise<void> {
   await expect(getText(page, text).first()).toBeVisible();
 }

@@ -1,5 +1,8 @@
+import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { TEST_SIGN_IN_CODE } from './api.ts';
+
+const PHOTO_PATH = path.resolve(import.meta.dirname, '../../mobile/assets/images/icon.png');
 
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -53,6 +56,14 @@ export async function completeSession(page: Page): Promise<void> {
   while (await getButton(page, 'Done').isVisible()) await completeStep(page);
   await getButton(page, 'Finish').click();
   await expect(getButton(page, 'Take a photo')).toBeVisible();
+}
+
+export async function takePhoto(page: Page): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Take a photo').click(),
+  ]);
+  await fileChooser.setFiles(PHOTO_PATH);
 }
 
 /** Flips the dev menu's network switch, which survives a reload. */

@@ -30,11 +30,12 @@ export function createDevServices(settings: DevSettings): Services {
     ...createAdjustableClock(deviceServices, settings),
     ...createSwitchableNetwork(deviceServices, settings),
     photoPicker: createSwitchablePhotoPicker(deviceServices, settings),
-    ...(Platform.OS === 'web' ? createBrowserServices(deviceServices) : {}),
+    ...(Platform.OS === 'web' ? createBrowserServices(deviceServices, settings) : {}),
   };
+  const hasStore = settings.get().storeState !== 'missing';
   return {
     ...services,
-    billing: new FakeBillingService(settings, services.clock),
+    billing: hasStore ? new FakeBillingService(settings, services.clock) : null,
     reminders: addSimulatedTaps(services.reminders),
   };
 }

@@ -10,11 +10,10 @@ import {
   scrollToText,
   signInWithRooms,
   stallRequests,
+  SYNC_URL,
   waitForText,
 } from '../steps.ts';
 import type { Tour } from '../tour.ts';
-
-const SYNC_URL = /\/sync(\?|$)/;
 
 export const signInTour: Tour = {
   welcome: async ({ page }) => {
@@ -65,6 +64,27 @@ export const settingsTour: Tour = {
   'delete-account': async ({ page }) => {
     await dismissSheet(page);
     await pressButton(page, 'Delete account', 'Delete your account?');
+  },
+};
+
+export const notificationTour: Tour = {
+  'notifications-denied': async ({ page, email }) => {
+    await signIn(page, email);
+    await relaunchApp(page, { notificationPermission: 'blocked' });
+    await openTab(page, 'Settings');
+    await page.getByRole('switch', { name: 'Daily reminder' }).click();
+    await pressButton(page, 'Set reminder', /^Reminders are off/);
+    await scrollToText(page, 'Reminders');
+  },
+  'notifications-revoked': async ({ page }) => {
+    await relaunchApp(page);
+    await openTab(page, 'Settings');
+    await page.getByRole('switch', { name: 'Daily reminder' }).click();
+    await pressButton(page, 'Set reminder', 'Time');
+    await relaunchApp(page, { notificationPermission: 'blocked' });
+    await openTab(page, 'Settings');
+    await waitForText(page, /^Tuft can’t remind you/);
+    await scrollToText(page, 'Reminders');
   },
 };
 

@@ -8,6 +8,7 @@ import {
   relaunchApp,
   signInWithRooms,
   stallRequests,
+  waitForText,
 } from '../steps.ts';
 import type { Tour } from '../tour.ts';
 
@@ -51,6 +52,39 @@ export const paywallTour: Tour = {
     await completeStep(page);
     await stallRequests(page, '**/plans/substeps');
     await pressButton(page, 'Make it smaller', 'Let me find the smaller pieces.');
+  },
+};
+
+export const storeTour: Tour = {
+  'paywall-prices-loading': async ({ page, email }) => {
+    await signIn(page, email);
+    await relaunchApp(page, { storeState: 'stalled' });
+    await openPaywallFromSettings(page);
+    await waitForText(page, 'Getting prices from the store');
+  },
+  'paywall-prices-failed': async ({ page }) => {
+    await relaunchApp(page, { storeState: 'failing' });
+    await openPaywallFromSettings(page);
+    await waitForText(page, /^Couldn’t get the prices/);
+  },
+  'paywall-no-store': async ({ page }) => {
+    await relaunchApp(page, { storeState: 'missing' });
+    await openPaywallFromSettings(page);
+    await waitForText(page, /^Purchases are not available/);
+  },
+};
+
+export const substepConsentTour: Tour = {
+  'substep-consent': async (context) => {
+    const { page } = context;
+    await signInWithRooms(context, 1);
+    await openPaywallFromSettings(page);
+    await pressButton(page, SUBSCRIBE_LABEL, 'Welcome to Pro');
+    await pressButton(page, 'Continue');
+    await openTab(page, 'Home');
+    // A starter plan, because generating a plan would record the consent.
+    await pressButton(page, /^Start /, /^Step 1 of/);
+    await pressButton(page, 'Make it smaller', 'Split it up with AI');
   },
 };
 

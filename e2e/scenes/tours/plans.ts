@@ -60,6 +60,7 @@ export const choreTour: Tour = {
     await stallRequests(page, GENERATE_URL);
     await pressButton(page, /^(Make my plan|Try again)$/, 'Tuft is thinking');
   },
+  'thinking-slow': ({ page }) => waitForText(page, /^This one is taking a little longer/),
   'chore-offline': async ({ page }) => {
     await relaunchApp(page, { isNetworkCut: true, isPhotoAccessDenied: true });
     await pressButton(page, 'What needs cleaning?', /^You’re offline/);

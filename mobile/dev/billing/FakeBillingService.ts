@@ -48,6 +48,9 @@ export class FakeBillingService implements BillingService {
 
   async getProducts(): Promise<Product[]> {
     await simulateLatency();
+    const { storeState } = this.settings.get();
+    if (storeState === 'stalled') return new Promise(() => {});
+    if (storeState === 'failing') throw new Error('The dev settings set storeState to "failing"');
     return PRODUCTS;
   }
 

@@ -3,18 +3,22 @@ import { TextInput } from 'react-native';
 
 import { createReminderService } from '../../src/services/reminders';
 import type { Services } from '../../src/services/types';
-import { browserNotificationDriver } from './browserNotifications';
+import type { DevSettings } from '../devSettings';
+import { createBrowserNotificationDriver } from './browserNotifications';
 import { browserSharing } from './browserSharing';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { fakeAppleSignIn } from './fakeAppleSignIn';
 import { getBrowserFileDirectory } from './fileDirectory';
 
 /** Stand-ins for the native modules that the browser preview lacks. */
-export function createBrowserServices({ lifecycle, timePicker }: Services): Partial<Services> {
+export function createBrowserServices(
+  { lifecycle, timePicker }: Services,
+  settings: DevSettings,
+): Partial<Services> {
   return {
     appleSignIn: fakeAppleSignIn,
     setNativeColorScheme: () => {},
-    reminders: createReminderService(browserNotificationDriver, lifecycle),
+    reminders: createReminderService(createBrowserNotificationDriver(settings), lifecycle),
     sharing: browserSharing,
     systemSettings: { open: () => Promise.resolve(alert('A phone opens its settings here.')) },
     timePicker: { ...timePicker, Picker: BrowserTimePicker },
