@@ -70,7 +70,10 @@ export async function takePhoto(page: Page): Promise<void> {
 export async function setNetworkCut(page: Page, isCut: boolean): Promise<void> {
   await getButton(page, 'Dev menu').click();
   const sheet = page.getByRole('dialog');
-  await sheet.getByRole('switch', { name: 'Cut the network' }).setChecked(isCut);
+  const networkSwitch = sheet.getByRole('switch', { name: 'Cut the network' });
+  // The switch moves once its value is stored, which `setChecked` does not wait for.
+  await networkSwitch.click();
+  await expect(networkSwitch).toBeChecked({ checked: isCut });
   await sheet.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 4, y: 4 } });
   await expect(sheet).toBeHidden();
 }
